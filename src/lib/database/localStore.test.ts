@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm';
+import { openLocalStore } from './localStore';
+import { drafts } from './schema';
+
+const draft = (studentId) => ({ studentId, body: { note: 'ملاحظة' }, updatedAt: 1 });
+const allDrafts = (store) => store.read((db) => db.select().from(drafts));
+
+test('a write that fails halfway stores nothing, and a read beside it sees nothing', async () => {
+  const store = await openLocalStore('rollback.db');
+  const failing = store.write(async (db) => {
+    await db.insert(drafts).values(draft('a'));
+    await new Promise((resolve) => setTimeout(resolve, 5));
+    throw new Error('disk full');
+  });
+  const seenMeanwhile = allDrafts(store);
+  await expect(failing).rejects.toThrow('disk full');
+  expect(await seenMeanwhile).toEqual([]);
+});
+
+test('writes started together all commit, and are there after reopening', async () => {
+  const store = await openLocalStore('reopen.db');
+  await Promise.all(['a', 'b'].map((id) => store.write((db) => db.insert(drafts).values(draft(id)))));
+  await store.close();
+  expect(await allDrafts(await openLocalStore('reopen.db'))).toEqual([draft('a'), draft('b')]);
+});
+
+test('only a write that changes a row gives the change signal', async () => {
+  const store = await openLocalStore('signal.db');
+  const changed = jest.fn();
+  store.onChange(changed);
+  await store.write((db) => db.delete(drafts).where(eq(drafts.studentId, 'nobody')));
+  expect(changed).not.toHaveBeenCalled();
+  await store.write((db) => db.insert(drafts).values(draft('a')));
+  expect(changed).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,74 @@
+import { sql } from 'drizzle-orm';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { migrate } from './migrate';
+
+export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+/** One account's SQLite file. Calls run one at a time, so never await one inside another. */
+export interface LocalStore {
+  read<T>(query: (db: Database) => PromiseLike<T>): Promise<T>;
+  /** Runs in one transaction: all of it is stored, or none. */
+  write<T>(change: (db: Database) => PromiseLike<T>): Promise<T>;
+  /** Fires after each write that changed a row. */
+  onChange(listener: () => void): () => void;
+  close(): Promise<void>;
+}
+
+// Drizzle's own Expo driver commits without awaiting an async transaction body; its proxy driver waits.
+const connect = (file: SQLiteDatabase): Database =>
+  drizzle(
+    async (source, params, method) => {
+      const statement = await file.prepareAsync(source);
+      try {
+        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+        const rows = await result.getAllAsync();
+        return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+      } finally {
+        await statement.finalizeAsync();
+      }
+    },
+    undefined, // Casing is read from the third argument only.
+    { casing: 'snake_case' },
+  );
+
+export async function openLocalStore(fileName: string): Promise<LocalStore> {
+  const file = await openDatabaseAsync(fileName);
+  // FULL makes a commit survive a flat battery, not only a killed app.
+  await file.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  const db = connect(file);
+  const listeners = new Set<() => void>();
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  function inTurn<T>(task: () => PromiseLike<T>): Promise<T> {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => undefined);
+    return result;
+  }
+
+  const countChanges = async () => (await db.get<[number]>(sql`select total_changes()`))[0];
+
+  await migrate(db);
+  let changesSeen = await countChanges();
+
+  return {
+    read: (query) => inTurn(() => query(db)),
+    write: (change) =>
+      inTurn(async () => {
+        const changesBefore = changesSeen;
+        const result = await db.transaction(async (transaction) => {
+          const outcome = await change(transaction);
+          changesSeen = await countChanges();
+          return outcome;
+        });
+        if (changesSeen !== changesBefore) listeners.forEach((listener) => listener());
+        return result;
+      }),
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => inTurn(() => file.closeAsync()),
+  };
+}

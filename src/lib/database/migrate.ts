@@ -1,0 +1,19 @@
+import { sql } from 'drizzle-orm';
+import generated from '../../../drizzle/migrations';
+import type { Database } from './localStore';
+
+/** Applies the generated migrations that the file lacks; its user_version counts those it has. */
+export async function migrate(db: Database): Promise<void> {
+  const migrations: string[] = Object.values(generated.migrations);
+  const [applied] = await db.get<[number]>(sql`PRAGMA user_version`);
+  if (applied >= migrations.length) return;
+
+  // A migration that rebuilds a table drops the old one, which would cascade to its children.
+  await db.run(sql`PRAGMA foreign_keys = OFF`);
+  await db.transaction(async (transaction) => {
+    const statements = migrations.slice(applied).flatMap((file) => file.split('--> statement-breakpoint'));
+    for (const statement of statements) await transaction.run(sql.raw(statement));
+    await transaction.run(sql.raw(`PRAGMA user_version = ${migrations.length}`));
+  });
+  await db.run(sql`PRAGMA foreign_keys = ON`);
+}
