@@ -14,7 +14,10 @@ export interface AyahRange {
   end: AyahRef;
 }
 
-export type TajweedRule = 'madd' | 'idgham' | 'ghunna' | 'ikhfa' | 'qalqala';
+/** The rules that the mushaf colours. */
+export type TajweedColour = 'madd' | 'idgham' | 'ghunna' | 'ikhfa';
+
+export type TajweedRule = TajweedColour | 'qalqala';
 
 /** UTF-16 offsets into the word, end exclusive. */
 export interface TajweedSpan {

@@ -1,0 +1,29 @@
+import { wordCountOf, wordOrdinal } from './ayahs';
+import { wordsFile } from './files';
+import { RULE_CODES } from './format';
+import { listAt, valueAt } from './packed';
+import type { AyahRef, QuranWord, TajweedSpan, WordRef } from './types';
+
+export function wordText(ordinal: number): string {
+  const { formOfWord, textOfForm, alphabet } = wordsFile();
+  return listAt(textOfForm, valueAt(formOfWord, ordinal))
+    .map((letter) => alphabet[letter])
+    .join('');
+}
+
+function wordSpans(ordinal: number): TajweedSpan[] {
+  const { formOfWord, spansOfForm, spans } = wordsFile();
+  return listAt(spansOfForm, valueAt(formOfWord, ordinal)).map((span) => ({
+    start: valueAt(spans.start, span),
+    end: valueAt(spans.end, span),
+    rule: RULE_CODES[valueAt(spans.rule, span)]!,
+  }));
+}
+
+export function wordAt({ surah, ayah, wordIndex }: WordRef): QuranWord {
+  const ordinal = wordOrdinal({ surah, ayah, wordIndex });
+  return { surah, ayah, wordIndex, text: wordText(ordinal), tajweedSpans: wordSpans(ordinal) };
+}
+
+export const wordsOfAyah = (ref: AyahRef): QuranWord[] =>
+  Array.from({ length: wordCountOf(ref) }, (_, wordIndex) => wordAt({ ...ref, wordIndex }));

@@ -1,0 +1,39 @@
+import type { IndexFile } from '@/quran/format';
+import type { Edition } from './edition';
+import { packColumn, startsOf } from './pack';
+
+// Four ayahs run over a page, and the publisher's file does not say at which word. Each turns where the
+// Kufan count ends an ayah, since the publisher's editions share their page breaks.
+const WORD_THAT_TURNS_THE_PAGE: Record<string, number> = {
+  '4:44': 14,
+  '20:86': 15,
+  '24:36': 14,
+  '24:42': 38,
+};
+
+/** The indexes at which a new part begins, and then the total. */
+const boundaries = (parts: number[]) => [
+  ...parts.flatMap((part, index) => (part === parts[index - 1] ? [] : index)),
+  parts.length,
+];
+
+export async function buildIndexFile({ surahs, ayahs }: Edition): Promise<IndexFile> {
+  // Published as an ES module only.
+  const { findThumunAlHizbByAyahId } = await import('quran-meta/qalun');
+  const firstWordOfAyah = startsOf(ayahs.map(({ words }) => words));
+  const firstAyahOfPage = boundaries(ayahs.map(({ page }) => page));
+  const firstWordOfPage = firstAyahOfPage.map((ordinal) => {
+    const before = ayahs[ordinal - 1];
+    const turn = before && WORD_THAT_TURNS_THE_PAGE[`${before.surah}:${before.ayah}`];
+    return turn ? firstWordOfAyah[ordinal - 1]! + turn : firstWordOfAyah[ordinal]!;
+  });
+
+  return {
+    surahs: surahs.map(({ heading, ...surah }) => surah),
+    firstAyahOfSurah: packColumn(boundaries(ayahs.map(({ surah }) => surah))),
+    firstAyahOfPage: packColumn(firstAyahOfPage),
+    firstAyahOfThumn: packColumn(boundaries(ayahs.map((_, index) => findThumunAlHizbByAyahId(index + 1)))),
+    firstWordOfAyah: packColumn(firstWordOfAyah),
+    firstWordOfPage: packColumn(firstWordOfPage),
+  };
+}
