@@ -1,0 +1,18 @@
+import type { Database } from '@/lib/database/localStore';
+import { serverState } from '@/lib/database/schema';
+
+type ServerState = Omit<typeof serverState.$inferSelect, 'id'>;
+
+export async function readServerState(db: Database): Promise<ServerState> {
+  const [state] = await db.select().from(serverState);
+  return state ?? { clockOffset: 0, digest: null, hasPulled: false };
+}
+
+export const writeServerState = (db: Database, state: Partial<ServerState>) =>
+  db
+    .insert(serverState)
+    .values({ id: 1, ...state })
+    .onConflictDoUpdate({ target: serverState.id, set: state });
+
+export const estimateServerTime = async (db: Database) =>
+  (await readServerState(db)).clockOffset + Date.now();

@@ -1,0 +1,82 @@
+// What screens show and do about work that the server does not have yet.
+import { and, countDistinct, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Change, FailureReason } from '@/lib/database/changes';
+import type { Database, LocalStore } from '@/lib/database/localStore';
+import { comments, cursors, drafts, outbox, students } from '@/lib/database/schema';
+import { removeSession, removeStudent } from './applyChange';
+import { dropEntries, entriesWhere, isCreation } from './outbox';
+import { writeServerState } from './serverState';
+
+export type SyncState = 'pending' | 'synced' | 'failed';
+
+export interface FailedWork {
+  recordId: string;
+  reason: FailureReason;
+  studentName: string | null;
+  queuedAt: number;
+  change: Change;
+}
+
+/** A column to select beside a record, given its table's `id`. */
+export const syncStateOf = (id: SQLiteColumn) => sql<SyncState>`(
+  select case when count(${outbox.failure}) > 0 then 'failed' when count(*) > 0 then 'pending' else 'synced' end
+  from ${outbox} where ${eq(outbox.recordId, id)})`;
+
+/** As `syncStateOf`, for why the record failed. */
+export const failureOf = (id: SQLiteColumn) =>
+  sql<FailureReason | null>`(select min(${outbox.failure}) from ${outbox} where ${eq(outbox.recordId, id)})`;
+
+/** Each failed record once, oldest first, those whose student has gone too. */
+export async function listFailedWork(db: Database): Promise<FailedWork[]> {
+  const byRecord = new Map<string, FailedWork>();
+  for (const entry of await entriesWhere(db, isNotNull(outbox.failure))) {
+    const { recordId, failure: reason, studentName, queuedAt, change } = entry;
+    if (!recordId || !reason || byRecord.has(recordId)) continue;
+    byRecord.set(recordId, { recordId, reason, studentName, queuedAt, change });
+  }
+  return [...byRecord.values()];
+}
+
+/** What erasing this file would lose: pending or failed records, and drafts. */
+export async function countUnsentWork(db: Database): Promise<{ records: number; drafts: number }> {
+  const [unsent] = await db.select({ records: countDistinct(outbox.recordId) }).from(outbox);
+  const resumable = inArray(drafts.studentId, db.select({ id: students.id }).from(students));
+  return { records: unsent?.records ?? 0, drafts: await db.$count(drafts, resumable) };
+}
+
+const failedEntries = (db: Database, recordId: string) =>
+  entriesWhere(db, and(eq(outbox.recordId, recordId), isNotNull(outbox.failure)));
+
+/** Queues a failed record again, with any failed record that it needs or that needs it. */
+export const retryFailed = (store: LocalStore, recordId: string) =>
+  store.write(async (db) => {
+    const [entry] = await failedEntries(db, recordId);
+    if (!entry) return;
+    const lineage = [recordId, entry.sessionId, entry.studentId].filter((id) => id !== null);
+    await db
+      .update(outbox)
+      .set({ failure: null })
+      .where(
+        or(inArray(outbox.recordId, lineage), eq(outbox.studentId, recordId), eq(outbox.sessionId, recordId)),
+      );
+  });
+
+/** Gives up a failed change. What it created goes now; what it edited or deleted returns with the next pull. */
+export const discardFailed = (store: LocalStore, recordId: string) =>
+  store.write(async (db) => {
+    const entries = await failedEntries(db, recordId);
+    const [first] = entries;
+    if (!first) return;
+    await dropEntries(db, entries);
+    if (isCreation(first.change)) {
+      await db.delete(outbox).where(or(eq(outbox.recordId, recordId), eq(outbox.sessionId, recordId)));
+      if (first.change.kind === 'addStudent') await removeStudent(db, recordId);
+      else if (first.change.kind === 'saveSession') await removeSession(db, recordId);
+      else await db.delete(comments).where(eq(comments.id, recordId));
+    } else {
+      if (first.studentId)
+        await db.update(cursors).set({ revision: 0 }).where(eq(cursors.studentId, first.studentId));
+      await writeServerState(db, { digest: null });
+    }
+  });
