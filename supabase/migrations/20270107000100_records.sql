@@ -26,8 +26,8 @@ create table public.students (
   notes text check (char_length(notes) <= 2000),
   current_surah public.surah_number not null default 1,
   current_ayah public.ayah_number not null default 1,
-  -- False while 1:1 is only where a new student starts, and was neither earned nor typed in.
-  position_set boolean not null default false,
+  -- The id of the session that earned the position, 'teacher' when it was typed in, or null for a new student.
+  position_set_by text check (char_length(position_set_by) <= 36),
   stamps jsonb not null default '{}',
   -- Counts the writes to this student and to everything under it.
   revision bigint not null default 1,
@@ -70,7 +70,7 @@ create table public.sessions (
   -- Where the student stood before this session moved the position, so that deleting it can move it back.
   previous_surah public.surah_number,
   previous_ayah public.ayah_number,
-  previous_position_set boolean,
+  previous_set_by text check (char_length(previous_set_by) <= 36),
   read_by uuid[] not null default '{}',
   stamps jsonb not null default '{}',
   revision bigint not null default 0,
@@ -80,7 +80,7 @@ create table public.sessions (
   unique (id, student_id),
   constraint range_runs_forward check ((start_surah, start_ayah) <= (end_surah, end_ayah)),
   constraint range_within_ten_surahs check (end_surah - start_surah < 10),
-  constraint previous_position_whole check (num_nulls(previous_surah, previous_ayah, previous_position_set) in (0, 3))
+  constraint previous_position_whole check (num_nulls(previous_surah, previous_ayah) <> 1)
 );
 create index on public.sessions (student_id, revision);
 create index on public.sessions (student_id, created_at);

@@ -37,8 +37,8 @@ create policy "People keep their own profile" on public.profiles for all to auth
 
 alter table public.students enable row level security;
 grant select, delete,
-  insert (id, teacher_id, name, birth_year, halaqa, notes, current_surah, current_ayah, position_set, stamps, created_at),
-  update (id, teacher_id, name, birth_year, halaqa, notes, current_surah, current_ayah, position_set, stamps, created_at)
+  insert (id, teacher_id, name, birth_year, halaqa, notes, current_surah, current_ayah, position_set_by, stamps, created_at),
+  update (id, teacher_id, name, birth_year, halaqa, notes, current_surah, current_ayah, position_set_by, stamps, created_at)
   on public.students to authenticated;
 create policy "Teachers keep their students" on public.students for all to authenticated
   using (teacher_id = (select auth.uid()))

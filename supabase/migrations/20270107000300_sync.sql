@@ -83,11 +83,11 @@ create trigger merge_fields before insert or update on public.profiles
     '{"display_name": ["display_name"], "language": ["language"], "notifications_enabled": ["notifications_enabled"]}'
   );
 create trigger merge_fields
-  before insert or update of name, birth_year, halaqa, notes, current_surah, current_ayah, position_set, stamps
+  before insert or update of name, birth_year, halaqa, notes, current_surah, current_ayah, position_set_by, stamps
   on public.students
   for each row execute function private.merge_fields(
     '{"name": ["name"], "birth_year": ["birth_year"], "halaqa": ["halaqa"], "notes": ["notes"],
-      "position": ["current_surah", "current_ayah", "position_set"]}'
+      "position": ["current_surah", "current_ayah", "position_set_by"]}'
   );
 create trigger merge_fields before insert or update of feedback, stamps on public.sessions
   for each row execute function private.merge_fields('{"feedback": ["feedback"]}');
@@ -166,11 +166,11 @@ begin
   insert into public.sessions (
     id, student_id, teacher_id, type, start_surah, start_ayah, end_surah, end_ayah,
     ayah_count, word_count, score, grade, feedback, session_note,
-    previous_surah, previous_ayah, previous_position_set, stamps, created_at
+    previous_surah, previous_ayah, previous_set_by, stamps, created_at
   ) values (
     sent.id, sent.student_id, auth.uid(), sent.type, sent.start_surah, sent.start_ayah, sent.end_surah, sent.end_ayah,
     sent.ayah_count, sent.word_count, sent.score, sent.grade, sent.feedback, sent.session_note,
-    sent.previous_surah, sent.previous_ayah, sent.previous_position_set, sent.stamps, sent.created_at
+    sent.previous_surah, sent.previous_ayah, sent.previous_set_by, sent.stamps, sent.created_at
   ) on conflict (id) do nothing;
 
   if found then
