@@ -14,7 +14,7 @@ const CONFIGURED_PORT = 54321;
 /** An instance takes this many ports in a row, from its API's on. Its push gateway has the last. */
 export const PORT_COUNT = 5;
 
-export interface Instance {
+interface Instance {
   /** A folder for its own copy of supabase/. */
   workdir: string;
   port: number;
@@ -25,10 +25,8 @@ export const DEVELOPMENT: Instance = {
   port: CONFIGURED_PORT,
 };
 
-export const hasSupabaseCommand = () => which.sync('supabase', { nothrow: true }) !== null;
-
 export async function localSupabase({ workdir, port }: Instance) {
-  if (!hasSupabaseCommand()) {
+  if (!which.sync('supabase', { nothrow: true })) {
     throw new Error(
       'No `supabase` command is on PATH. See https://supabase.com/docs/guides/local-development.',
     );
@@ -46,7 +44,7 @@ export async function localSupabase({ workdir, port }: Instance) {
       await cp(path.join(SOURCE, folder), path.join(copy, folder), { recursive: true });
     }
     const config = (await readFile(path.join(SOURCE, 'config.toml'), 'utf8'))
-      .replace(/^project_id = .*$/m, `project_id = "midad-${port}"`)
+      .replace(/(?<=^project_id = ")[^"]+/m, (id) => (port === CONFIGURED_PORT ? id : `${id}-${port}`))
       .replace(/(?<=^port = )\d+/gm, (configured) => String(Number(configured) - CONFIGURED_PORT + port));
     await writeFile(path.join(copy, 'config.toml'), config);
     const gatewayUrl = `http://${inDocker ? 'host.docker.internal' : gateway.host}:${gateway.port}`;
@@ -83,5 +81,17 @@ export async function localSupabase({ workdir, port }: Instance) {
     await supabase('stop', ...(erase && inDocker ? ['--no-backup'] : []));
   }
 
-  return { gateway, isRunning, status, start, stop };
+  /** `release` stops the server only if this call started it. Its data is kept either way. */
+  async function joinOrStart() {
+    if (await isRunning()) return { server: await status(), release: async () => {} };
+    const release = () => stop({ erase: false });
+    try {
+      return { server: await start({ fresh: false }), release };
+    } catch (error) {
+      await release();
+      throw error;
+    }
+  }
+
+  return { gateway, start, stop, joinOrStart };
 }

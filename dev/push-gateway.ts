@@ -12,7 +12,8 @@ interface PushMessage {
   data: Record<string, string>;
 }
 
-export async function startPushGateway(port: number, host: string) {
+/** Null when the port is taken. */
+export async function startPushGateway(address: { port: number; host: string }) {
   const messages: PushMessage[] = [];
   const statuses = new Map<string | null, number>();
 
@@ -34,6 +35,8 @@ export async function startPushGateway(port: number, host: string) {
       .then(({ status, body }) => response.writeHead(status).end(JSON.stringify(body)))
       .catch(() => response.writeHead(400).end());
   });
-  await once(server.listen(port, host), 'listening');
-  return { stop: () => server.close().closeAllConnections() };
+  return once(server.listen(address), 'listening').then(
+    () => ({ stop: () => server.close().closeAllConnections() }),
+    () => null,
+  );
 }

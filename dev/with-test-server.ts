@@ -18,7 +18,7 @@ const LAST_PORT = 24500;
 async function reserveInstance(workdir: string) {
   for (let port = FIRST_PORT; port < LAST_PORT; port += PORT_COUNT) {
     const supabase = await localSupabase({ workdir, port });
-    const gateway = await startPushGateway(supabase.gateway.port, supabase.gateway.host).catch(() => null);
+    const gateway = await startPushGateway(supabase.gateway);
     if (!gateway) continue;
     const others = Array.from({ length: PORT_COUNT - 1 }, (_, offset) =>
       checkPort(port + offset, '127.0.0.1'),
