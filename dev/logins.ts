@@ -30,11 +30,15 @@ const VARIABLES: Record<keyof LocalServer, string> = {
   mailbox: 'TEST_SUPABASE_MAILBOX',
 };
 
+export function requireLocal(url: string) {
+  if (!['127.0.0.1', 'localhost'].includes(new URL(url).hostname)) {
+    throw new Error(`Test logins and sample data are for a local server only, and ${url} is not one.`);
+  }
+}
+
 /** Makes `server` the one that logins and sample data go to, in this process and in those that it starts. */
 export function targetServer(server: LocalServer) {
-  if (!['127.0.0.1', 'localhost'].includes(new URL(server.url).hostname)) {
-    throw new Error(`Test logins and sample data are for a local server only, and ${server.url} is not one.`);
-  }
+  requireLocal(server.url);
   for (const field of Object.keys(VARIABLES) as (keyof LocalServer)[]) {
     env[VARIABLES[field]] = server[field];
   }
