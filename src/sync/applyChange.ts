@@ -1,9 +1,10 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { winningPart, type Edit } from '@/domain/merge';
+import type { Position } from '@/domain/position';
 import type { Change, StudentFields } from '@/lib/database/changes';
 import type { Database } from '@/lib/database/localStore';
 import { comments, drafts, marks, parentLinks, profile, sessions, students } from '@/lib/database/schema';
-import { upsertAll } from '@/lib/database/upsertAll';
+import { upsertAll } from '@/lib/database/bulk';
 
 export const findStudent = async (db: Database, id: string) =>
   (await db.select().from(students).where(eq(students.id, id)))[0];
@@ -22,11 +23,15 @@ export async function removeStudent(db: Database, id: string) {
 }
 
 /** Wherever the session's position still stands, the one before it takes its place. The server does the same. */
-export async function removeSession(db: Database, id: string) {
+export async function removeSession(
+  db: Database,
+  id: string,
+  studentId: string,
+  positionBefore: Position | null,
+) {
   await db.delete(comments).where(eq(comments.sessionId, id));
-  const [session] = await db.delete(sessions).where(eq(sessions.id, id)).returning();
-  if (!session?.positionBefore) return;
-  const { studentId, positionBefore } = session;
+  await db.delete(sessions).where(eq(sessions.id, id));
+  if (!positionBefore) return;
   await db
     .update(students)
     .set({ position: positionBefore })
@@ -79,7 +84,7 @@ export async function applyChange(db: Database, change: Change): Promise<unknown
         .where(eq(sessions.id, session.id));
     }
     case 'deleteSession':
-      return removeSession(db, change.sessionId);
+      return removeSession(db, change.sessionId, change.studentId, change.positionBefore);
     case 'addComment':
       if (!(await findSession(db, change.sessionId))) return;
       return db.insert(comments).values(change.comment).onConflictDoNothing();

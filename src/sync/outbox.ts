@@ -1,4 +1,5 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, isNotNull, isNull, max, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '@/lib/database/bulk';
 import type { Change, FailureReason } from '@/lib/database/changes';
 import type { Database } from '@/lib/database/localStore';
 import { outbox, type OutboxEntry } from '@/lib/database/schema';
@@ -7,7 +8,7 @@ import { applyChange, findStudent } from './applyChange';
 export const isCreation = ({ kind }: Change) =>
   kind === 'addStudent' || kind === 'saveSession' || kind === 'addComment';
 
-const isRemoval = ({ kind }: Change) =>
+export const isRemoval = ({ kind }: Change) =>
   kind === 'deleteStudent' || kind === 'deleteSession' || kind === 'deleteComment' || kind === 'revokeLink';
 
 function recordIdOf(change: Change): string | null {
@@ -18,12 +19,30 @@ function recordIdOf(change: Change): string | null {
   return 'sessionId' in change ? change.sessionId : change.studentId;
 }
 
+/** The ids of an entry's record and of those that it belongs to. */
+export const lineageOf = ({ recordId, sessionId, studentId }: OutboxEntry) =>
+  [recordId, sessionId, studentId].filter((id) => id !== null);
+
+export const isKind = (kind: Change['kind']) => sql`(${outbox.change} ->> 'kind' = ${kind})`;
+
+export async function summarizeOutbox(db: Database) {
+  const [summary] = await db
+    .select({ newest: max(outbox.sequence), failed: count(outbox.failure) })
+    .from(outbox);
+  return { newest: summary?.newest ?? 0, failed: summary?.failed ?? 0 };
+}
+
+export async function hasPendingRecord(db: Database, after: number, upTo: number) {
+  const isPendingRecord = and(isNotNull(outbox.recordId), isNull(outbox.failure));
+  return (await db.$count(outbox, and(between(outbox.sequence, after + 1, upTo), isPendingRecord))) > 0;
+}
+
 export const entriesWhere = (db: Database, condition?: SQL): Promise<OutboxEntry[]> =>
   db.select().from(outbox).where(condition).orderBy(outbox.sequence);
 
 export const dropEntries = (db: Database, entries: OutboxEntry[]) =>
   db.delete(outbox).where(
-    inArray(
+    isAmong(
       outbox.sequence,
       entries.map(({ sequence }) => sequence),
     ),
@@ -41,6 +60,11 @@ export async function recordChange(db: Database, change: Change): Promise<void> 
     queuedAt: Date.now(),
   });
   await applyChange(db, change);
+}
+
+/** Puts unsent changes back on top of rows that were just pulled. */
+export async function reapplyQueued(db: Database, condition: SQL): Promise<void> {
+  for (const { change } of await entriesWhere(db, condition)) await applyChange(db, change);
 }
 
 /**

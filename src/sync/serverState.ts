@@ -1,5 +1,6 @@
+import { eq } from 'drizzle-orm';
 import type { Database } from '@/lib/database/localStore';
-import { serverState } from '@/lib/database/schema';
+import { cursors, serverState } from '@/lib/database/schema';
 
 type ServerState = Omit<typeof serverState.$inferSelect, 'id'>;
 
@@ -16,3 +17,9 @@ export const writeServerState = (db: Database, state: Partial<ServerState>) =>
 
 export const estimateServerTime = async (db: Database) =>
   (await readServerState(db)).clockOffset + Date.now();
+
+/** Makes the next poll fetch the whole directory, and the next pull all of this student's rows. */
+export async function pullAgain(db: Database, studentId: string | null) {
+  await db.update(serverState).set({ digest: null });
+  if (studentId) await db.update(cursors).set({ revision: 0 }).where(eq(cursors.studentId, studentId));
+}

@@ -3,10 +3,10 @@ import { and, countDistinct, eq, inArray, isNotNull, or, sql } from 'drizzle-orm
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Change, FailureReason } from '@/lib/database/changes';
 import type { Database, LocalStore } from '@/lib/database/localStore';
-import { comments, cursors, drafts, outbox, students } from '@/lib/database/schema';
+import { comments, drafts, outbox, students } from '@/lib/database/schema';
 import { removeSession, removeStudent } from './applyChange';
-import { dropEntries, entriesWhere, isCreation } from './outbox';
-import { writeServerState } from './serverState';
+import { dropEntries, entriesWhere, isCreation, lineageOf } from './outbox';
+import { pullAgain } from './serverState';
 
 export type SyncState = 'pending' | 'synced' | 'failed';
 
@@ -53,12 +53,15 @@ export const retryFailed = (store: LocalStore, recordId: string) =>
   store.write(async (db) => {
     const [entry] = await failedEntries(db, recordId);
     if (!entry) return;
-    const lineage = [recordId, entry.sessionId, entry.studentId].filter((id) => id !== null);
     await db
       .update(outbox)
       .set({ failure: null })
       .where(
-        or(inArray(outbox.recordId, lineage), eq(outbox.studentId, recordId), eq(outbox.sessionId, recordId)),
+        or(
+          inArray(outbox.recordId, lineageOf(entry)),
+          eq(outbox.studentId, recordId),
+          eq(outbox.sessionId, recordId),
+        ),
       );
   });
 
@@ -68,15 +71,14 @@ export const discardFailed = (store: LocalStore, recordId: string) =>
     const entries = await failedEntries(db, recordId);
     const [first] = entries;
     if (!first) return;
+    const { change, studentId } = first;
     await dropEntries(db, entries);
-    if (isCreation(first.change)) {
-      await db.delete(outbox).where(or(eq(outbox.recordId, recordId), eq(outbox.sessionId, recordId)));
-      if (first.change.kind === 'addStudent') await removeStudent(db, recordId);
-      else if (first.change.kind === 'saveSession') await removeSession(db, recordId);
-      else await db.delete(comments).where(eq(comments.id, recordId));
-    } else {
-      if (first.studentId)
-        await db.update(cursors).set({ revision: 0 }).where(eq(cursors.studentId, first.studentId));
-      await writeServerState(db, { digest: null });
+    await pullAgain(db, studentId);
+    if (!isCreation(change)) return;
+    await db.delete(outbox).where(or(eq(outbox.recordId, recordId), eq(outbox.sessionId, recordId)));
+    if (change.kind === 'addStudent') await removeStudent(db, recordId);
+    if (change.kind === 'addComment') await db.delete(comments).where(eq(comments.id, recordId));
+    if (change.kind === 'saveSession') {
+      await removeSession(db, recordId, change.studentId, change.session.positionBefore);
     }
   });

@@ -146,7 +146,8 @@ export const deleteSession = (store: LocalStore, sessionId: string) =>
     const session = await findSession(db, sessionId);
     if (!session) return;
     await dropQueuedWork(db, eq(outbox.sessionId, sessionId), 'saveSession');
-    await recordChange(db, { kind: 'deleteSession', studentId: session.studentId, sessionId });
+    const { studentId, positionBefore } = session;
+    await recordChange(db, { kind: 'deleteSession', studentId, sessionId, positionBefore });
   });
 
 /** Resolves to the new comment's id. */

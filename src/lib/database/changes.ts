@@ -46,7 +46,7 @@ export type Change =
       edit: Edit<StudentFields> | null;
     } & UnderSession)
   | ({ kind: 'editFeedback'; edit: Edit<SessionFields> } & UnderSession)
-  | ({ kind: 'deleteSession' } & UnderSession)
+  | ({ kind: 'deleteSession'; positionBefore: Position | null } & UnderSession)
   | ({ kind: 'addComment'; commentId: string; comment: Comment } & UnderSession)
   | ({ kind: 'deleteComment'; commentId: string } & UnderSession)
   | ({ kind: 'markRead'; commentIds: string[] } & UnderSession)

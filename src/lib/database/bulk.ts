@@ -1,6 +1,6 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from './localStore';
 
 const list = (parts: SQL[]) => sql.join(parts, sql`, `);
@@ -29,3 +29,7 @@ export async function upsertAll<Table extends SQLiteTable>(
     select ${list(columns.map(({ value }) => value))} from json_each(${JSON.stringify(rows)}) where true
     on conflict do update set ${list(overwrites)}`);
 }
+
+/** `inArray` for a list of any length. */
+export const isAmong = (column: SQLiteColumn, ids: (string | number)[]) =>
+  sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
