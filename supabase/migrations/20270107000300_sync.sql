@@ -153,14 +153,24 @@ create trigger refuse_deleted after insert on public.comments
 
 -- Writes -------------------------------------------------------------------------------------------------
 
-create function public.save_session(session jsonb, marks jsonb) returns void
+-- With a position_stamp the session also moves the student to its end, unless the position was written later.
+create function public.save_session(session jsonb, marks jsonb, position_stamp bigint default null) returns void
 language plpgsql security definer set search_path = '' as $$
 declare
   sent public.sessions := jsonb_populate_record(null::public.sessions, session);
+  student public.students;
+  moves_position boolean;
 begin
-  perform from public.students where id = sent.student_id and teacher_id = auth.uid() for no key update;
+  select * into student from public.students where id = sent.student_id and teacher_id = auth.uid() for no key update;
   if not found then
     raise exception 'Only the student''s teacher can save a session' using errcode = '42501';
+  end if;
+
+  moves_position := position_stamp >= coalesce((student.stamps ->> 'position')::bigint, 0);
+  if moves_position then
+    sent.previous_surah := student.current_surah;
+    sent.previous_ayah := student.current_ayah;
+    sent.previous_set_by := student.position_set_by;
   end if;
 
   insert into public.sessions (
@@ -172,13 +182,41 @@ begin
     sent.ayah_count, sent.word_count, sent.score, sent.grade, sent.feedback, sent.session_note,
     sent.previous_surah, sent.previous_ayah, sent.previous_set_by, sent.stamps, sent.created_at
   ) on conflict (id) do nothing;
+  if not found then
+    return;
+  end if;
 
-  if found then
-    insert into public.error_marks (id, session_id, student_id, surah, ayah, word_index, type, note)
-    select coalesce(id, gen_random_uuid()), sent.id, sent.student_id, surah, ayah, word_index, type, note
-    from jsonb_populate_recordset(null::public.error_marks, marks);
+  insert into public.error_marks (id, session_id, student_id, surah, ayah, word_index, type, note)
+  select coalesce(id, gen_random_uuid()), sent.id, sent.student_id, surah, ayah, word_index, type, note
+  from jsonb_populate_recordset(null::public.error_marks, marks);
+
+  if moves_position then
+    update public.students
+    set current_surah = sent.end_surah, current_ayah = sent.end_ayah, position_set_by = sent.id,
+      stamps = jsonb_build_object('position', position_stamp)
+    where id = sent.student_id;
   end if;
 end $$;
+
+-- Wherever a deleted session's position still stands, the one before it takes its place. The server decides
+-- this, because the deleting device may not have heard of a later session.
+create function private.undo_position() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform from public.students where id = old.student_id for no key update;
+  if found then
+    update public.students
+    set current_surah = old.previous_surah, current_ayah = old.previous_ayah, position_set_by = old.previous_set_by
+    where id = old.student_id and position_set_by = old.id::text;
+    update public.sessions
+    set previous_surah = old.previous_surah, previous_ayah = old.previous_ayah, previous_set_by = old.previous_set_by
+    where student_id = old.student_id and previous_set_by = old.id::text;
+  end if;
+  return null;
+end $$;
+
+create trigger undo_position after delete on public.sessions
+  for each row when (old.previous_surah is not null) execute function private.undo_position();
 
 create function public.mark_read(session_id uuid, comment_ids uuid[]) returns void
 language plpgsql security definer set search_path = '' as $$
