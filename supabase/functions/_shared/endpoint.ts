@@ -5,6 +5,8 @@ import { type Schema, ValidationError } from 'yup';
 import { serviceClient } from './clients.ts';
 import { Refusal } from './refusal.ts';
 
+const TOO_MANY_REQUESTS = 429;
+
 export interface Caller {
   id: string;
   accessToken: string;
@@ -13,7 +15,7 @@ export interface Caller {
 async function verifyCaller(request: Request): Promise<Caller> {
   const accessToken = request.headers.get('Authorization')?.replace(/^Bearer /i, '') ?? '';
   const { data, error } = await serviceClient.auth.getUser(accessToken);
-  if (isAuthRetryableFetchError(error)) throw error;
+  if (error?.status === TOO_MANY_REQUESTS || isAuthRetryableFetchError(error)) throw error;
   if (!data.user) throw new Refusal('signed_out');
   return { id: data.user.id, accessToken };
 }
