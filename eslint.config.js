@@ -51,5 +51,4 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   { files: ['**/*.test.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },
-  { files: ['supabase/functions/**'], rules: { 'import/no-unresolved': ['error', { ignore: ['^npm:'] }] } },
 ]);

@@ -45,6 +45,8 @@ if (!existsSync(installStamp) || readFileSync(installStamp, 'utf8') !== lockfile
   writeFileSync(installStamp, lockfileHash);
 }
 
+prepare(['tsx', 'tools/quran/build.ts'], 'The Quran data could not be built.');
+
 process.env.EXPO_NO_TELEMETRY = '1';
 process.env.EXPO_OFFLINE ??= '1';
 

@@ -1,0 +1,24 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Field, type FieldProps } from './Field';
+
+interface Props<Values extends FieldValues, Output> extends FieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Props<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function Segments<Value extends string | number>({ label, options, value, onChange }: Props<Value>) {
+  return (
+    <View role="tablist" aria-label={label} className="flex-row rounded-control bg-track p-1">
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-label={option.label}
+            aria-selected={selected}
+            onPress={() => onChange(option.value)}
+            className={`min-h-touch flex-1 justify-center rounded-inner border px-1 ${
+              selected ? 'border-hairline bg-white' : 'border-transparent bg-track'
+            }`}
+          >
+            <Text align="center" medium={selected} color={selected ? 'brand' : 'slate'}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

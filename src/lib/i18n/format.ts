@@ -1,0 +1,43 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { t } from 'i18next';
+import type { Language } from '@/domain/kinds';
+import { surahOf } from '@/quran/surahs';
+import type { AyahRange, AyahRef } from '@/quran/types';
+import { leftToRight, useLanguage } from './language';
+
+function formatsIn(language: Language) {
+  const locale = language === 'ar' ? ar : enGB;
+  const surah = (number: number) => surahOf(number)[language === 'ar' ? 'nameAr' : 'nameEn'];
+
+  function range({ start, end }: AyahRange): string {
+    if (start.surah !== end.surah)
+      return `${surah(start.surah)} ${start.ayah} – ${surah(end.surah)} ${end.ayah}`;
+    const ayahs = start.ayah === end.ayah ? start.ayah : leftToRight(`${start.ayah}–${end.ayah}`);
+    return `${surah(start.surah)} ${ayahs}`;
+  }
+
+  function day(time: number): string {
+    const daysAgo = differenceInCalendarDays(Date.now(), time);
+    if (daysAgo === 0) return t('today', { lng: language });
+    if (daysAgo === 1) return t('yesterday', { lng: language });
+    return format(time, isThisYear(time) ? 'd MMM' : 'd MMM y', { locale });
+  }
+
+  return {
+    surah,
+    range,
+    position: (ref: AyahRef) => leftToRight(`${ref.surah}:${ref.ayah}`),
+    day,
+    dayAndTime: (time: number) => `${day(time)} · ${leftToRight(format(time, 'HH:mm'))}`,
+    weekdayAndDate: (time: number) => format(time, 'EEEE d MMMM', { locale }),
+  };
+}
+
+const FORMATS = { ar: formatsIn('ar'), en: formatsIn('en') };
+
+/** Surahs, passages and dates, as the interface writes them. */
+export const useFormat = () => FORMATS[useLanguage()];

@@ -1,0 +1,1 @@
+export const mushaf = { en: {}, ar: {} } as const;

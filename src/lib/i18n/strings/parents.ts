@@ -1,0 +1,1 @@
+export const parents = { en: {}, ar: {} } as const;

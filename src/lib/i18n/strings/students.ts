@@ -1,0 +1,1 @@
+export const students = { en: {}, ar: {} } as const;

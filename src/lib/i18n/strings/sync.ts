@@ -1,0 +1,1 @@
+export const sync = { en: {}, ar: {} } as const;
