@@ -1,0 +1,3 @@
+export function LinkChildScreen() {
+  return null;
+}
