@@ -1,0 +1,18 @@
+import { foregroundRunner, runScript } from './script';
+import { exportApp } from './web-build';
+
+const runInForeground = foregroundRunner();
+
+async function check(command: string, ...args: string[]) {
+  const line = [command, ...args].join(' ');
+  console.log(`\n$ ${line}`);
+  if ((await runInForeground(command, args)) !== 0) throw new Error(`Failed: ${line}`);
+}
+
+runScript(async () => {
+  await check('eslint', '--max-warnings=0');
+  await check('tsc');
+  await exportApp('phones', ['android', 'ios']);
+  await check('tsx', 'dev/with-test-server.ts', 'jest', '--maxWorkers=100%');
+  await check('tsx', 'dev/with-test-server.ts', 'tsx', 'dev/e2e.ts');
+});
