@@ -4,6 +4,7 @@ const expo = require('eslint-config-expo/flat');
 // In each list a folder may import only those before it.
 const LAYERS = ['quran', 'domain', 'lib', 'components', 'sync', 'features', 'app'];
 const FEATURES = [
+  'connection',
   'mushaf',
   'notifications',
   'comments',
