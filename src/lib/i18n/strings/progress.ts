@@ -1,1 +1,48 @@
-export const progress = { en: {}, ar: {} } as const;
+export const progress = {
+  en: {
+    empty: {
+      title: 'No sessions yet',
+      hint: 'Charts appear here after the first saved assessment.',
+      ofType: 'None of this type has been saved.',
+    },
+    filter: 'Sessions to chart',
+    both: 'Both',
+    pass: 'Pass {{score}}',
+    point: '{{day}}, {{type}}, score {{score}}',
+    summary:
+      'Sessions charted: {{sessions}}. Average {{average}}, lowest {{lowest}}, highest {{highest}}, latest {{latest}}.',
+    earlier: 'Earlier sessions',
+    later: 'Later sessions',
+    showing: '{{shown}} of {{total}}',
+    errors: { label: 'Last 30 days', title: 'Errors by type' },
+    allSessions: 'All sessions',
+    weakest: { title: 'Weakest surahs', none: 'No errors have been marked so far.' },
+    strongest: { title: 'Strongest surahs', none: 'These appear once another surah has been heard.' },
+    rate: 'Errors per ayah: {{rate}}',
+    noErrors: 'No errors',
+    reviewSurah: 'Review {{name}}',
+  },
+  ar: {
+    empty: {
+      title: 'لا جلسات بعد',
+      hint: 'تظهر الرسوم هنا بعد أول تسميع.',
+      ofType: 'لم تُسجَّل جلسة من هذا النوع.',
+    },
+    filter: 'الجلسات المعروضة',
+    both: 'الكل',
+    pass: 'حدّ النجاح {{score}}',
+    point: '{{day}}، {{type}}، الدرجة {{score}}',
+    summary:
+      'عدد الجلسات في الرسم: {{sessions}}. المتوسط {{average}}، وأدنى درجة {{lowest}}، وأعلاها {{highest}}، وآخرها {{latest}}.',
+    earlier: 'جلسات أقدم',
+    later: 'جلسات أحدث',
+    showing: '{{shown}} من {{total}}',
+    errors: { label: 'آخر 30 يومًا', title: 'الأخطاء حسب نوعها' },
+    allSessions: 'كل الجلسات',
+    weakest: { title: 'السور الأضعف حفظًا', none: 'لم يُسجَّل أي خطأ حتى الآن.' },
+    strongest: { title: 'السور الأتقن حفظًا', none: 'تظهر بعد تسميع سورة أخرى.' },
+    rate: 'الأخطاء لكل آية: {{rate}}',
+    noErrors: 'بلا أخطاء',
+    reviewSurah: 'مراجعة سورة {{name}}',
+  },
+} as const;
