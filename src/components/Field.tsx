@@ -1,4 +1,4 @@
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useDirection } from '@/lib/i18n/language';
 import { colors, fonts, textStyles } from '@/lib/theme/tokens';
@@ -17,6 +17,7 @@ export interface FieldProps extends Omit<TextInputProps, 'maxLength'> {
   invalid?: boolean;
   icon?: IconName;
   trailing?: ReactNode;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function Field(allProps: FieldProps) {
@@ -32,7 +33,7 @@ export function Field(allProps: FieldProps) {
     style,
     ...props
   } = allProps;
-  const Input = use(InsideSheet) ? SheetInput : TextInput;
+  const Input = use(InsideSheet) ? (SheetInput as unknown as typeof TextInput) : TextInput;
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [focused, setFocused] = useState(false);
   const calmBorder = focused ? 'border-brand' : 'border-hairline';

@@ -11,12 +11,16 @@ export function FormField<Values extends FieldValues, Output>({
   name,
   ...props
 }: Props<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   return (
     <Field
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}
     />

@@ -77,11 +77,11 @@ export function ScoreChart({ points }: Pick<ScorePage, 'points'>) {
           )}
         </Drawing>
         <View className="absolute w-full flex-row" style={{ height: HEIGHT }}>
-          {points.map(({ id, score, type }, index) => (
+          {points.map(({ id, score, type, createdAt }) => (
             <Touchable
               key={id}
               testID="score-point"
-              aria-label={t('point', { day: days[index], type: t(`sessionType.${type}`), score })}
+              aria-label={t('point', { day: format.day(createdAt), type: t(`sessionType.${type}`), score })}
               onPress={() => navigation.navigate('SessionDetail', { sessionId: id })}
               className="flex-1 rounded-inner active:bg-tint"
             />

@@ -13,7 +13,6 @@ export function ScoreKey({ points }: Pick<ScorePage, 'points'>) {
     average: Math.round(scores.reduce((sum, score) => sum + score) / scores.length),
     lowest: Math.min(...scores),
     highest: Math.max(...scores),
-    latest: scores.at(-1),
   });
   const entries = [
     { name: t('sessionType.memorization'), symbol: 'h-3 w-3 rounded-full bg-brand' },

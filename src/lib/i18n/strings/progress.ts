@@ -9,8 +9,7 @@ export const progress = {
     both: 'Both',
     pass: 'Pass {{score}}',
     point: '{{day}}, {{type}}, score {{score}}',
-    summary:
-      'Sessions charted: {{sessions}}. Average {{average}}, lowest {{lowest}}, highest {{highest}}, latest {{latest}}.',
+    summary: 'Sessions charted: {{sessions}}. Average {{average}}, lowest {{lowest}}, highest {{highest}}.',
     earlier: 'Earlier sessions',
     later: 'Later sessions',
     showing: '{{shown}} of {{total}}',
@@ -33,7 +32,7 @@ export const progress = {
     pass: 'حدّ النجاح {{score}}',
     point: '{{day}}، {{type}}، الدرجة {{score}}',
     summary:
-      'عدد الجلسات في الرسم: {{sessions}}. المتوسط {{average}}، وأدنى درجة {{lowest}}، وأعلاها {{highest}}، وآخرها {{latest}}.',
+      'عدد الجلسات في الرسم: {{sessions}}. المتوسط {{average}}، وأدنى درجة {{lowest}}، وأعلاها {{highest}}.',
     earlier: 'جلسات أقدم',
     later: 'جلسات أحدث',
     showing: '{{shown}} من {{total}}',
