@@ -1,3 +1,4 @@
+import { bundleFaults } from '../tools/release/bundle-faults';
 import { foregroundRunner, runScript } from './script';
 import { exportApp } from './web-build';
 
@@ -12,7 +13,8 @@ async function check(command: string, ...args: string[]) {
 runScript(async () => {
   await check('eslint', '--max-warnings=0');
   await check('tsc');
-  await exportApp('phones', ['android', 'ios']);
+  const faults = bundleFaults(await exportApp('phones', ['android', 'ios']));
+  if (faults.length > 0) throw new Error(`The phone bundles cannot be released:\n${faults.join('\n')}`);
   await check('tsx', 'dev/with-test-server.ts', 'jest', '--maxWorkers=100%');
   await check('tsx', 'dev/with-test-server.ts', 'tsx', 'dev/e2e.ts');
 });

@@ -20,8 +20,14 @@ export async function exportApp(name: string, platforms: string[], swaps: Record
   const folder = path.join('.cache/builds', name);
   const env = { ...process.env, ...PLACEHOLDERS, EXPO_NO_DOTENV: '1', MODULE_SWAPS: JSON.stringify(swaps) };
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
+  // The release check reads the phones' source maps.
+  const maps = platforms.includes('web') ? [] : ['--source-maps'];
   console.log(`Building ${name}`);
-  await promisify(execFile)('expo', ['export', ...targets, '--no-bytecode', '--output-dir', folder], { env });
+  await promisify(execFile)(
+    'expo',
+    ['export', ...targets, '--no-bytecode', ...maps, '--output-dir', folder],
+    { env },
+  );
   return folder;
 }
 
