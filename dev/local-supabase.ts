@@ -1,5 +1,6 @@
 // Two commands go by the name `supabase`. The official CLI runs in Docker, takes its ports from config.toml and
 // shows mail in Mailpit. The Docker-free one takes `--port`, keeps one database per port and writes mail to a log.
+import { createClient } from '@supabase/supabase-js';
 import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import which from 'which';
@@ -74,7 +75,10 @@ export async function localSupabase({ workdir, port }: Instance) {
     if (fresh && inDocker) await stop({ erase: true });
     await (fresh && !inDocker ? supabase('db', 'reset') : supabase('start'));
     await waitFor('the Edge Functions to start', 120_000, isRunning);
-    return status();
+    const server = await status();
+    // The Docker-free server finishes its set-up in its first data request, and fails any that overlap it.
+    await createClient(server.url, server.secretKey).from('profiles').select('id').limit(1).throwOnError();
+    return server;
   }
 
   async function stop({ erase }: { erase: boolean }) {
