@@ -22,10 +22,10 @@ if (holdsSecretKey(process.env.EXPO_PUBLIC_SUPABASE_KEY ?? '')) {
 const id = `app.midad${profile.id}`;
 const mark = './assets/icons/foreground.png';
 
-function named({ appName }: { appName: string }) {
+const named = ({ appName }: { appName: string }) => {
   const name = appName + profile.name;
   return { ios: { CFBundleDisplayName: name }, android: { app_name: name } };
-}
+};
 
 const config: ExpoConfig = {
   name: common.en.appName + profile.name,
