@@ -1,1 +1,42 @@
-export const comments = { en: {}, ar: {} } as const;
+export const comments = {
+  en: {
+    title: 'Comments',
+    empty: {
+      parent: 'No comments yet. Ask the teacher a question, or say how practice went at home.',
+      teacher: 'No comments yet. Linked parents can read what you write here, and reply.',
+    },
+    write: 'Write a comment',
+    send: 'Send comment',
+    new: 'New',
+    unread_one: '{{count}} new',
+    unread_other: '{{count}} new',
+    manyUnread: '{{limit}} new',
+    remove: {
+      label: 'Delete comment',
+      title: 'Delete this comment?',
+      hint: 'It will be removed for everyone.',
+    },
+  },
+  ar: {
+    title: 'التعليقات',
+    empty: {
+      parent: 'لا تعليقات بعد. اسأل المعلّم، أو أخبره كيف سارت المراجعة في البيت.',
+      teacher: 'لا تعليقات بعد. ما تكتبه هنا يقرؤه أولياء الأمر المرتبطون ويردّون عليه.',
+    },
+    write: 'اكتب تعليقًا',
+    send: 'إرسال التعليق',
+    new: 'جديد',
+    unread_zero: 'لا جديد',
+    unread_one: '{{count}} جديد',
+    unread_two: '{{count}} جديدان',
+    unread_few: '{{count}} جديدة',
+    unread_many: '{{count}} جديدًا',
+    unread_other: '{{count}} جديد',
+    manyUnread: '{{limit}} جديد',
+    remove: {
+      label: 'حذف التعليق',
+      title: 'هل تحذف هذا التعليق؟',
+      hint: 'سيُحذف عند الجميع.',
+    },
+  },
+} as const;
