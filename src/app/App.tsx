@@ -1,6 +1,7 @@
 import '@/lib/i18n/setup';
 import '@/lib/theme/global.css';
 import { NavigationContainer, DefaultTheme } from '@react-navigation/native';
+import { PushGatewayContext, type PushGateway } from '@/features/notifications/services/pushGateway';
 import { useDirection } from '@/lib/i18n/language';
 import { colors } from '@/lib/theme/tokens';
 import { AccountScope } from './AccountScope';
@@ -12,15 +13,21 @@ const navigationTheme = {
   colors: { ...DefaultTheme.colors, primary: colors.brand, background: colors.white, border: colors.track },
 };
 
-export function App() {
+export function App({ pushGateway }: { pushGateway: PushGateway }) {
   const direction = useDirection();
   return (
-    <Shell>
-      <AccountScope>
-        <NavigationContainer theme={navigationTheme} direction={direction} documentTitle={{ enabled: false }}>
-          <RootNavigator />
-        </NavigationContainer>
-      </AccountScope>
-    </Shell>
+    <PushGatewayContext value={pushGateway}>
+      <Shell>
+        <AccountScope>
+          <NavigationContainer
+            theme={navigationTheme}
+            direction={direction}
+            documentTitle={{ enabled: false }}
+          >
+            <RootNavigator />
+          </NavigationContainer>
+        </AccountScope>
+      </Shell>
+    </PushGatewayContext>
   );
 }

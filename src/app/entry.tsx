@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { deviceGateway } from '@/features/notifications/services/deviceGateway';
 import { App } from './App';
 
-registerRootComponent(App);
+registerRootComponent(() => <App pushGateway={deviceGateway} />);

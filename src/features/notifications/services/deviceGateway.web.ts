@@ -1,0 +1,11 @@
+import type { PushGateway } from './pushGateway';
+
+/** A browser gets unread badges only. */
+export const deviceGateway: PushGateway = {
+  register: async () => null,
+  onOpen: () => () => {},
+  onPush: () => () => {},
+  permission: async () => 'unsupported',
+  show: async () => {},
+  tray: async () => [],
+};
