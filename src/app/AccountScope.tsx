@@ -1,32 +1,45 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Failure } from '@/components/Failure';
-import { openLocalStore, type LocalStore } from '@/lib/database/localStore';
+import { AccountWatch } from '@/features/auth/components/AccountWatch';
+import { useAccountStore } from '@/features/auth/hooks/useAccountStore';
+import { eraseKeptIfDeleted } from '@/features/auth/services/deviceAccount';
 import { LocalDataProvider } from '@/lib/localData';
-import { useSettings } from '@/lib/settings';
+import { changeSettings, useSettings } from '@/lib/settings';
+import { server } from '@/lib/supabase/server';
+import { SyncProvider } from '@/sync/SyncProvider';
 
-/** Opens the signed-in account's database. Everything below starts afresh when the account changes. */
+/** Opens and syncs the signed-in account's database. Everything below starts afresh when the account changes. */
 export function AccountScope({ children }: { children: ReactNode }) {
-  const fileName = useSettings(({ account }) => `${account?.id ?? 'trial'}.db`);
+  const accountId = useSettings(({ account }) => account?.id ?? null);
+
+  useEffect(() => {
+    if (server) void eraseKeptIfDeleted();
+    // Nobody is signed in without a server. The database stays for the account's next sign-in.
+    else changeSettings({ account: null });
+  }, []);
+
+  if (accountId && !server) return null;
   return (
-    <OpenStore key={fileName} fileName={fileName}>
+    <OpenAccount key={accountId} accountId={accountId}>
       {children}
-    </OpenStore>
+    </OpenAccount>
   );
 }
 
-function OpenStore({ fileName, children }: { fileName: string; children: ReactNode }) {
-  const [store, setStore] = useState<LocalStore | null>(null);
-  const [failed, setFailed] = useState(false);
-  useEffect(() => {
-    if (failed) return;
-    const opening = openLocalStore(fileName);
-    opening.then(setStore, () => setFailed(true));
-    return () =>
-      void opening.then(
-        (opened) => opened.close(),
-        () => undefined,
-      );
-  }, [fileName, failed]);
-  if (failed) return <Failure kind="storeFailed" onRetry={() => setFailed(false)} />;
-  return store && <LocalDataProvider store={store}>{children}</LocalDataProvider>;
+function OpenAccount({ accountId, children }: { accountId: string | null; children: ReactNode }) {
+  const { store, failed, retry } = useAccountStore(accountId);
+  if (failed) return <Failure kind="storeFailed" onRetry={retry} />;
+  if (!store) return null;
+  return (
+    <LocalDataProvider store={store}>
+      {server && accountId ? (
+        <SyncProvider server={server} store={store} accountId={accountId}>
+          <AccountWatch accountId={accountId} />
+          {children}
+        </SyncProvider>
+      ) : (
+        children
+      )}
+    </LocalDataProvider>
+  );
 }

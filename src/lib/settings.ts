@@ -11,17 +11,28 @@ function deviceLanguage(): Language {
 }
 
 const oneToFive = yup.number().integer().min(1).max(5);
+const accountIds = yup.array(yup.string().required()).default([]);
 
 const schema = yup.object({
   language: yup.string().oneOf(LANGUAGES).default(deviceLanguage),
   textSize: oneToFive.default(3),
   tajweedColors: yup.boolean().default(true),
   scrollSpeed: oneToFive.default(2),
+  askedForNotifications: yup.boolean().default(false),
   /** Who is signed in, known without asking the server so that the app opens offline. */
   account: yup
-    .object({ id: yup.string().required(), role: yup.string().oneOf(ROLES).required() })
+    .object({ id: yup.string().required(), role: yup.string().oneOf(ROLES).required(), email: yup.string() })
     .nullable()
     .default(null),
+  /** A sign-in under way. Phones often kill the app while its user fetches the code. */
+  signingIn: yup
+    .object({ email: yup.string().required(), sentAt: yup.number().required(), verifiedId: yup.string() })
+    .nullable()
+    .default(null),
+  /** Signed-out accounts whose database stays for the unsent work in it. */
+  keptAccounts: accountIds,
+  /** Noted before the erasing begins, so that a killed app finishes it. */
+  accountsToErase: accountIds,
 });
 
 type Settings = yup.InferType<typeof schema>;

@@ -1,0 +1,32 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { secondsUntilResend, type SentCode } from '../services/emailCode';
+
+interface Props {
+  sent: SentCode;
+  loading: boolean;
+  onPress: () => void;
+}
+
+export function ResendButton({ sent, ...props }: Props) {
+  const { t } = useTranslation('auth');
+  const [seconds, setSeconds] = useState(() => secondsUntilResend(sent));
+  const isWaiting = seconds > 0;
+  useEffect(() => {
+    if (!isWaiting) return;
+    // Read from the clock, because timers stand still while the user is in their mail app.
+    const timer = setInterval(() => setSeconds(secondsUntilResend(sent)), 1000);
+    return () => clearInterval(timer);
+  }, [sent, isWaiting]);
+  return (
+    <Button
+      {...props}
+      compact
+      tone="brand"
+      testID="resend"
+      disabled={isWaiting}
+      label={isWaiting ? t('code.resendIn', { seconds }) : t('code.resend')}
+    />
+  );
+}
