@@ -9,6 +9,7 @@ import { drafts } from '@/lib/database/schema';
 import { changeSettings, useSettings } from '@/lib/settings';
 import { keepProfile } from '@/sync/account';
 import { writeServerState } from '@/sync/serverState';
+import { createFakePushGateway } from '../fake-push-gateway';
 
 const noSignal = () => Promise.reject(new TypeError('Network request failed'));
 const mockNetwork = jest.fn(noSignal);
@@ -33,7 +34,12 @@ jest.mock('@/lib/database/localStore', () => {
 });
 
 /** With `role: null` nobody is signed in. `fill(store, accountId)` runs before the app starts. */
-export async function renderApp({ role = 'teacher', language = 'en', fill } = {}) {
+export async function renderApp({
+  role = 'teacher',
+  language = 'en',
+  fill,
+  pushGateway = createFakePushGateway(),
+} = {}) {
   const accountId = role && randomUUID();
   const file = holdAccountFile(accountId);
   const prepared = await file.opened;
@@ -56,7 +62,7 @@ export async function renderApp({ role = 'teacher', language = 'en', fill } = {}
 
   changeSettings({ ...useSettings.getInitialState(), language, account: role && { id: accountId, role } });
   openLocalStore.mockClear();
-  await render(<App />);
+  await render(<App pushGateway={pushGateway} />);
   await waitFor(() => expect(openLocalStore).toHaveBeenCalled());
   const store = await act(() => openLocalStore.mock.results[0].value);
   return { store, t, accountId };
