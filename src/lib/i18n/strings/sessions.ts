@@ -1,1 +1,68 @@
-export const sessions = { en: {}, ar: {} } as const;
+export const sessions = {
+  en: {
+    title: 'Session',
+    tabs: { label: 'Session details', summary: 'Summary', mushaf: 'Mushaf', comments: 'Comments' },
+    facts: { words: 'Words', mistakes: 'Mistakes' },
+    feedback: {
+      title: 'Teacher’s feedback',
+      field: 'Feedback',
+      edit: 'Edit feedback',
+      add: 'Add feedback',
+      placeholder: 'What went well, and what to practise at home',
+      audience: 'For parents',
+    },
+    marks: {
+      title: 'Words to practise',
+      none: 'Recited without a mistake',
+      previous: 'Previous mistake',
+      next: 'Next mistake',
+      place: '{{number}} of {{total}}',
+    },
+    note: 'Session note',
+    remove: {
+      action: 'Delete session',
+      title: 'Delete this session?',
+      hint: 'Its marks, feedback and comments go too, for parents as well.',
+      positionGoesBack: 'The position goes back to {{position}}.',
+      done: 'Session deleted',
+    },
+    gone: {
+      title: 'This session is no longer here',
+      teacher: 'It has been deleted.',
+      parent: 'The teacher has deleted it, or removed your link to the student.',
+    },
+  },
+  ar: {
+    title: 'الجلسة',
+    tabs: { label: 'تفاصيل الجلسة', summary: 'الملخّص', mushaf: 'المصحف', comments: 'التعليقات' },
+    facts: { words: 'الكلمات', mistakes: 'الأخطاء' },
+    feedback: {
+      title: 'توجيه المعلّم',
+      field: 'التوجيه',
+      edit: 'تعديل التوجيه',
+      add: 'إضافة توجيه',
+      placeholder: 'ما أحسن فيه، وما يراجعه في البيت',
+      audience: 'لوليّ الأمر',
+    },
+    marks: {
+      title: 'كلمات تحتاج إلى مراجعة',
+      none: 'تسميع بلا أخطاء',
+      previous: 'الخطأ السابق',
+      next: 'الخطأ التالي',
+      place: '{{number}} من {{total}}',
+    },
+    note: 'ملاحظة الجلسة',
+    remove: {
+      action: 'حذف الجلسة',
+      title: 'هل تحذف هذه الجلسة؟',
+      hint: 'تُحذف معها الأخطاء والتوجيه والتعليقات، وتختفي عند أولياء الأمر أيضًا.',
+      positionGoesBack: 'يعود موضع الحفظ إلى {{position}}.',
+      done: 'حُذفت الجلسة',
+    },
+    gone: {
+      title: 'لم تعد هذه الجلسة هنا',
+      teacher: 'حُذفت من السجلّ.',
+      parent: 'حذفها المعلّم، أو ألغى ارتباطك بالطالب.',
+    },
+  },
+} as const;

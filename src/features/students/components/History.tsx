@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { Loaded } from '@/components/Loaded';
+import type { Role } from '@/domain/kinds';
+import { useFormat } from '@/lib/i18n/format';
+import { useToday } from '@/lib/useToday';
+import { useHistory } from '../hooks/useHistory';
+import type { StudentRecord } from '../services/student';
+import { CardList } from './CardList';
+import { SessionRow } from './SessionRow';
+import { Shortcut } from './Shortcut';
+
+interface Props {
+  student: StudentRecord;
+  reader: Role;
+  onInvite: () => void;
+}
+
+function Shortcuts({ student, reader, onInvite }: Props) {
+  const { t } = useTranslation(['students', 'comments']);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id: studentId, draftUpdatedAt, unreadSessionId } = student;
+  const needsParent = reader === 'teacher' && student.parentCount === 0;
+  if (draftUpdatedAt === null && unreadSessionId === null && !needsParent) return null;
+  return (
+    <View className="gap-3 pb-3">
+      {draftUpdatedAt !== null && (
+        <Shortcut
+          testID="draft-row"
+          icon="create-outline"
+          tone="warning"
+          label={t('history.resume')}
+          hint={format.dayAndTime(draftUpdatedAt)}
+          onPress={() => navigation.navigate('SessionSetup', { studentId })}
+        />
+      )}
+      {unreadSessionId !== null && (
+        <Shortcut
+          icon="chatbubble-ellipses-outline"
+          tone="danger"
+          label={t('history.unread')}
+          hint={t('comments:unread', { count: student.unread })}
+          onPress={() => navigation.navigate('SessionDetail', { sessionId: unreadSessionId })}
+        />
+      )}
+      {needsParent && (
+        <Shortcut
+          icon="person-add-outline"
+          tone="brand"
+          label={t('inviteParent')}
+          hint={t('noParent')}
+          onPress={onInvite}
+        />
+      )}
+    </View>
+  );
+}
+
+export function History(props: Props) {
+  const { t } = useTranslation('students');
+  const format = useFormat();
+  const { query, readMore } = useHistory(props.student.id);
+  // "Today" becomes "Yesterday" at midnight.
+  useToday();
+  return (
+    <Loaded query={query}>
+      {(sessions) => (
+        <CardList
+          testID="history"
+          data={sessions}
+          renderItem={({ item }) => <SessionRow session={item} day={format.day(item.createdAt)} />}
+          onEndReached={readMore}
+          onEndReachedThreshold={1.5}
+          ListHeaderComponent={<Shortcuts {...props} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="book-outline"
+              title={t('history.empty')}
+              hint={t(`history.emptyHint.${props.reader}`)}
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}

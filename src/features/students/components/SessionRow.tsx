@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CARD_CLASSES } from '@/components/Card';
+import { IconDisc } from '@/components/Icon';
+import { ScorePill } from '@/components/Score';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { gradeOf } from '@/domain/score';
+import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
+import { rangeOf } from '@/features/sessions/services/sessionRange';
+import { useFormat } from '@/lib/i18n/format';
+import type { HistoryEntry } from '../services/history';
+
+const DISCS = {
+  memorization: { name: 'book-outline', tone: 'brand' },
+  review: { name: 'repeat', tone: 'neutral' },
+} as const;
+
+interface Props {
+  session: HistoryEntry;
+  day: string;
+}
+
+export const SessionRow = memo(function SessionRow({ session, day }: Props) {
+  const { t } = useTranslation(['students', 'comments', 'sync']);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id: sessionId, type, score } = session;
+  const passage = format.range(rangeOf(session));
+  const occasion = `${t(`sessionType.${type}`)} · ${day}`;
+  const unread = Number(session.unread) + session.unreadComments;
+  const spoken = [
+    passage,
+    occasion,
+    t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
+    unread > 0 && t('comments:unread', { count: unread }),
+  ];
+  return (
+    <Touchable
+      testID="session-row"
+      aria-label={spoken.filter(Boolean).join('. ')}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+      className={`${CARD_CLASSES} flex-row items-center gap-3`}
+    >
+      <IconDisc {...DISCS[type]} />
+      <View className="flex-1">
+        <Text variant="strong">{passage}</Text>
+        <Text variant="small" color="muted">
+          {occasion}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <UnreadBadge count={unread} />
+        </View>
+      </View>
+      <ScorePill score={score} testID="session-score" />
+    </Touchable>
+  );
+});

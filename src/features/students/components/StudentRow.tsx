@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Pill } from '@/components/Pill';
+import { ScorePill } from '@/components/Score';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { gradeOf } from '@/domain/score';
+import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
+import { useFormat } from '@/lib/i18n/format';
+import { colors } from '@/lib/theme/tokens';
+import { wasHeardOn, type RosterEntry } from '../services/roster';
+
+// On anything narrower the name needs the avatar's room.
+const WIDTH_FOR_AVATAR = 350;
+
+interface Props {
+  student: RosterEntry;
+  today: number;
+}
+
+export const StudentRow = memo(function StudentRow({ student, today }: Props) {
+  const { t } = useTranslation(['students', 'comments']);
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { id: studentId, name, position, lastHeardAt, lastScore: score, hasDraft, unread } = student;
+  const heardToday = wasHeardOn(student, today);
+  const place = `${format.surah(position.surah)} · ${format.position(position)}`;
+  const lastHeard = lastHeardAt === null ? t('notHeardYet') : format.day(lastHeardAt);
+  const spoken = [
+    name,
+    place,
+    lastHeard,
+    score !== null && t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
+    hasDraft && t('draft'),
+    unread > 0 && t('comments:unread', { count: unread }),
+  ];
+  return (
+    <View testID="student-row" className="flex-row items-center rounded-card border border-hairline pe-4">
+      <Touchable
+        aria-label={spoken.filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('StudentDetail', { studentId })}
+        className="flex-1 flex-row items-center gap-3 py-3.5 pe-3 ps-4"
+      >
+        {width / fontScale >= WIDTH_FOR_AVATAR && <Avatar name={name} />}
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="small" color="muted">
+            {place}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View className="flex-row items-center gap-1">
+              {heardToday && <Icon name="checkmark-circle" size={15} color={colors.success} />}
+              <Text variant="small" medium={heardToday} color={heardToday ? 'success' : 'muted'}>
+                {lastHeard}
+              </Text>
+            </View>
+            {hasDraft && <Pill text={t('draft')} tone="warning" />}
+            <UnreadBadge count={unread} />
+          </View>
+        </View>
+        {score !== null && <ScorePill score={score} testID="last-score" />}
+      </Touchable>
+      <IconButton
+        icon="book-outline"
+        tone="solid"
+        label={t(hasDraft ? 'resume' : 'assess', { name })}
+        onPress={() => navigation.navigate('SessionSetup', { studentId })}
+      />
+    </View>
+  );
+});

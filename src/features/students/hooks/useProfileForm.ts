@@ -1,0 +1,46 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { showToast } from '@/components/Toast';
+import { useLocalWrite } from '@/components/useLocalWrite';
+import { confirmDiscardTyped } from '@/components/useUnsavedGuard';
+import type { Student } from '@/lib/database/schema';
+import { updateStudent, type StudentDetails } from '@/sync/writes';
+import { changedDetails, profileSchema, profileValuesOf, type ProfileValues } from '../services/profileRules';
+
+/** Follows the stored student, except in the fields that the teacher is changing. */
+export function useProfileForm(student: Student) {
+  const { t } = useTranslation('students');
+  const stored = profileValuesOf(student);
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: yupResolver(profileSchema),
+    mode: 'onTouched',
+    values: stored,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { dirtyFields } = formState;
+  const update = useLocalWrite((store, details: Partial<StudentDetails>) =>
+    updateStudent(store, student.id, details),
+  );
+
+  function settle(values: ProfileValues) {
+    reset(values, { keepDirtyValues: false, keepErrors: false });
+    Keyboard.dismiss();
+  }
+
+  const save = handleSubmit((values) =>
+    update.mutate(changedDetails(values, dirtyFields), {
+      onSuccess() {
+        settle(values);
+        showToast(t('profile.saved'));
+      },
+    }),
+  );
+
+  async function discard() {
+    if (await confirmDiscardTyped()) settle(stored);
+  }
+
+  return { control, hasChanges: Object.values(dirtyFields).some(Boolean), save, discard };
+}

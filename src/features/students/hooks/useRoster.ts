@@ -1,0 +1,4 @@
+import { useLocalQuery } from '@/lib/localData';
+import { listRoster } from '../services/roster';
+
+export const useRoster = () => useLocalQuery(['roster'], listRoster);
