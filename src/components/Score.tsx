@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { gradeOf, type Grade } from '@/domain/score';
+import { useFormat } from '@/lib/i18n/format';
 import type { Tone } from '@/lib/theme/tokens';
 import { Pill } from './Pill';
 import { Text } from './Text';
@@ -24,7 +25,7 @@ function useGrade(score: number) {
   const spoken = {
     accessible: true,
     role: 'img',
-    'aria-label': t('scoreAndGrade', { score, grade }),
+    'aria-label': useFormat().spokenScore(score),
   } as const;
   return { grade, spoken };
 }

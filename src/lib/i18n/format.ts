@@ -5,9 +5,12 @@ import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { t } from 'i18next';
 import type { Language } from '@/domain/kinds';
+import { gradeOf } from '@/domain/score';
 import { surahOf } from '@/quran/surahs';
 import type { AyahRange, AyahRef } from '@/quran/types';
 import { leftToRight, useLanguage } from './language';
+
+const position = ({ surah, ayah }: AyahRef) => leftToRight(`${surah}:${ayah}`);
 
 function formatsIn(language: Language) {
   const locale = language === 'ar' ? ar : enGB;
@@ -22,15 +25,17 @@ function formatsIn(language: Language) {
 
   function day(time: number): string {
     const daysAgo = differenceInCalendarDays(Date.now(), time);
-    if (daysAgo === 0) return t('today', { lng: language });
-    if (daysAgo === 1) return t('yesterday', { lng: language });
+    if (daysAgo === 0) return t('today');
+    if (daysAgo === 1) return t('yesterday');
     return format(time, isThisYear(time) ? 'd MMM' : 'd MMM y', { locale });
   }
 
   return {
     surah,
     range,
-    position: (ref: AyahRef) => leftToRight(`${ref.surah}:${ref.ayah}`),
+    position,
+    place: (ref: AyahRef) => `${surah(ref.surah)} · ${position(ref)}`,
+    spokenScore: (score: number) => t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
     day,
     dayAndTime: (time: number) => `${day(time)} · ${leftToRight(format(time, 'HH:mm'))}`,
     weekdayAndDate: (time: number) => format(time, 'EEEE d MMMM', { locale }),
@@ -39,5 +44,5 @@ function formatsIn(language: Language) {
 
 const FORMATS = { ar: formatsIn('ar'), en: formatsIn('en') };
 
-/** Surahs, passages and dates, as the interface writes them. */
+/** Surahs, passages, scores and dates, as the interface writes them. */
 export const useFormat = () => FORMATS[useLanguage()];
