@@ -4,7 +4,8 @@ import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** An `alert` shows as a dot, and is read out after the label. */
+  options: readonly { value: Value; label: string; alert?: string }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -18,7 +19,7 @@ export function Segments<Value extends string | number>({ label, options, value,
           <Touchable
             key={option.value}
             role="tab"
-            aria-label={option.label}
+            aria-label={option.alert ? `${option.label}, ${option.alert}` : option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
             className={`min-h-touch flex-1 justify-center rounded-inner border px-1 ${
@@ -28,6 +29,7 @@ export function Segments<Value extends string | number>({ label, options, value,
             <Text align="center" medium={selected} color={selected ? 'brand' : 'slate'}>
               {option.label}
             </Text>
+            {!!option.alert && <View className="absolute end-1.5 top-1.5 h-2 w-2 rounded-full bg-danger" />}
           </Touchable>
         );
       })}
