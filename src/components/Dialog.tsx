@@ -25,6 +25,8 @@ interface OpenQuestion extends Question<string> {
 
 const useOpenQuestion = create<OpenQuestion | null>(() => null);
 
+export const useIsAsking = () => useOpenQuestion((question) => question !== null);
+
 /** Resolves to the chosen value, or to null when cancelled. */
 export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
   useOpenQuestion.getState()?.answer(null);

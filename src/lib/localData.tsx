@@ -44,7 +44,7 @@ export function useLocalStore(): LocalStore {
 export function useLocalQuery<T>(
   queryKey: QueryKey,
   query: (db: Database) => PromiseLike<T>,
-  options?: Pick<UseQueryOptions<T>, 'enabled' | 'gcTime' | 'placeholderData'>,
+  options?: Pick<UseQueryOptions<T>, 'enabled' | 'gcTime' | 'staleTime' | 'placeholderData'>,
 ) {
   const store = useLocalStore();
   const subscribed = useIsFocused();
