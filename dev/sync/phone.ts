@@ -2,10 +2,12 @@
 // battery that the test controls.
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as nodeTimer } from 'node:timers';
+import { isAuthError } from '@supabase/supabase-js';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Role } from '@/domain/kinds';
-import { openLocalStore, type LocalStore } from '@/lib/database/localStore';
+import { openLocalStore, type Database, type LocalStore } from '@/lib/database/localStore';
 import { createServer, type Server } from '@/lib/supabase/createServer';
 import { createProfile, keepProfile } from '@/sync/account';
 import { createEngine, type Engine } from '@/sync/engine';
@@ -15,20 +17,55 @@ import { newEmail, readCode, serverSetting } from '../logins';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** For `jest.useFakeTimers`: real requests still need the rest. */
+export const ONLY_TIMERS = {
+  doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate', 'performance', 'hrtime'],
+};
+
 /** Stands between a phone and the server. `deliver` makes the real request. */
 type Network = (path: string, deliver: () => Promise<Response>, body: string) => Promise<Response>;
 
 export const workingNetwork: Network = (_path, deliver) => deliver();
 export const noNetwork = () => Promise.reject(new TypeError('Network request failed'));
+export const answering =
+  (pathEnding: string, answer: (deliver: () => Promise<Response>) => Promise<Response>): Network =>
+  (path, deliver) =>
+    path.endsWith(pathEnding) ? answer(deliver) : deliver();
 
 // The writes and the SDK read Date.now, so it answers with the clock of the phone whose code is running.
 const running = new AsyncLocalStorage<Phone>();
 export const trueTime = Date.now;
 Date.now = () => trueTime() + (running.getStore()?.clockError ?? 0);
 
+// The SDK retries a failed refresh for half a minute and then logs it, by when the test has ended.
+Object.assign(globalThis, {
+  setTimeout: (...args: Parameters<typeof nodeTimer>) => nodeTimer(...args).unref(),
+});
+for (const level of ['warn', 'error'] as const) {
+  const log = console[level];
+  console[level] = (...args) => void (isAuthError(args[0]) || log(...args));
+}
+
+/** A lost reply that nobody read would hold its socket open. */
+const fetchWhole: typeof fetch = async (input, init) => {
+  const response = await fetch(input, init);
+  return new Response((await response.text()) || null, response);
+};
+
 export function dataOf<Data>(outcome: { ok: true; data: Data } | { ok: false }): Data {
   if (!outcome.ok) throw new Error(`A call failed: ${JSON.stringify(outcome)}`, { cause: outcome });
   return outcome.data;
+}
+
+export async function syncInTurn(...phones: Phone[]) {
+  for (const phone of phones) dataOf(await phone.sync());
+}
+
+/** The ids of the sessions that the fake gateway was asked to announce to this token. */
+export async function pushesTo(token: string) {
+  const response = await fetch(`${process.env.TEST_PUSH_GATEWAY_URL}?token=${token}`);
+  const pushes: { data: { sessionId: string } }[] = await response.json();
+  return pushes.map(({ data }) => data.sessionId);
 }
 
 export class Phone {
@@ -87,6 +124,16 @@ export class Phone {
 
   rows = <Table extends SQLiteTable>(table: Table) => this.store.read((db) => db.select().from(table).all());
 
+  /** Runs several reads and writes with no step of sync between them. */
+  undisturbed<Result>(work: () => Promise<Result>) {
+    const { store } = this;
+    return store.write((db) => {
+      const inside = async <Value>(task: (db: Database) => PromiseLike<Value>) => task(db);
+      this.store = { ...store, read: inside, write: inside };
+      return work().finally(() => (this.store = store));
+    });
+  }
+
   get invites() {
     const { server, store, accountId } = this;
     return createInvites({ server, store, accountId, now: Date.now }, this.sync);
@@ -128,7 +175,7 @@ export class Phone {
         step();
         const path = new URL(String(input)).pathname;
         this.requests.push(path);
-        return step(await this.network(path, () => fetch(input, init), String(init?.body)));
+        return step(await this.network(path, () => fetchWhole(input, init), String(init?.body)));
       },
     });
     this.engine = createEngine({

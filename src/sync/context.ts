@@ -12,7 +12,7 @@ export interface SyncStatus {
   signIn: 'valid' | 'lapsed' | 'deleted';
 }
 
-export interface NewSession {
+interface NewSession {
   sessionId: string;
   studentId: string;
 }
@@ -24,6 +24,8 @@ export interface SyncEvents {
   refused: [];
   /** Unread sessions have arrived, other than as a student's history. */
   newSessions: [sessions: NewSession[]];
+  /** Likewise for other people's comments. */
+  newComments: [comments: (NewSession & { authorId: string })[]];
 }
 
 /** What each step of a round works with. */

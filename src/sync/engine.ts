@@ -34,7 +34,12 @@ export function createEngine({ server, store, accountId, now }: EngineParts) {
     hasPulled: false,
     signIn: 'valid',
   }));
-  const listeners: Listeners = { savedOffline: new Set(), refused: new Set(), newSessions: new Set() };
+  const listeners: Listeners = {
+    savedOffline: new Set(),
+    refused: new Set(),
+    newSessions: new Set(),
+    newComments: new Set(),
+  };
   let isHalted = false;
   let abandonCall = () => {};
 

@@ -55,9 +55,10 @@ export function createPuller({ store, call, report, emit }: SyncContext) {
 
       const page: Page = outcome.data;
       if (page.cursors.length === 0) return { ok: true, data: 'cut_short' };
-      const { news, hasRefusal } = await store.write((db) => storePage(db, page, behind, target));
-      if (news.length > 0) emit('newSessions', news);
-      if (hasRefusal) emit('refused');
+      const stored = await store.write((db) => storePage(db, page, behind, target));
+      if (stored?.newSessions.length) emit('newSessions', stored.newSessions);
+      if (stored?.newComments.length) emit('newComments', stored.newComments);
+      if (stored?.hasRefusal) emit('refused');
     }
   };
 }

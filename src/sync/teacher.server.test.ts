@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { drafts, marks, outbox, profile, sessions, students } from '@/lib/database/schema';
 import { serviceClient } from '../../dev/logins';
 import { assessmentOf, endingAt } from '../../dev/sync/fixtures';
-import { DAY_MS, noNetwork, Phone, workingNetwork } from '../../dev/sync/phone';
+import { answering, DAY_MS, noNetwork, Phone, syncInTurn, workingNetwork } from '../../dev/sync/phone';
 import { discardFailed, failureOf, listFailedWork, retryFailed, syncStateOf } from './unsentWork';
 import {
   addStudent,
@@ -21,10 +21,6 @@ async function twoPhones(firstClockError = 0) {
   return { first, second: await first.another(), studentId };
 }
 
-async function syncInTurn(...phones) {
-  for (const phone of phones) expect(await phone.sync()).toEqual({ ok: true, data: null });
-}
-
 const sessionStates = (phone) =>
   phone.store.read((db) =>
     db
@@ -33,8 +29,6 @@ const sessionStates = (phone) =>
       .orderBy(sql`rowid`),
   );
 
-const answering = (ending, answer) => (path, deliver) =>
-  path.endsWith(ending) ? answer(deliver) : deliver();
 const positionOn = async (phone) => (await phone.rows(students))[0].position;
 
 test('work done offline reaches the server and a second phone whole, and then a poll is one silent request', async () => {

@@ -6,6 +6,7 @@ import { countByType, type Mark } from '@/domain/marks';
 import { editOf } from '@/domain/merge';
 import { positionEarnedBy, STARTING_POSITION, typedPosition } from '@/domain/position';
 import { gradeOf, scoreOf } from '@/domain/score';
+import { isAmong } from '@/lib/database/bulk';
 import type { Change, ProfileFields, SessionFields, StudentFields } from '@/lib/database/changes';
 import type { Database, LocalStore } from '@/lib/database/localStore';
 import { comments, drafts, outbox, parentLinks, profile, type Session } from '@/lib/database/schema';
@@ -177,14 +178,20 @@ export const deleteComment = (store: LocalStore, commentId: string) =>
     await recordChange(db, { kind: 'deleteComment', studentId, sessionId, commentId });
   });
 
-/** Marks a session and the comments now under it as read. Writes nothing when they already are. */
-export const markSessionRead = (store: LocalStore, sessionId: string) =>
+/** Marks a session and those of its comments that were seen as read. Writes nothing when they already are. */
+export const markSessionRead = (store: LocalStore, sessionId: string, seenCommentIds: string[]) =>
   store.write(async (db) => {
     const session = await findSession(db, sessionId);
     const unread = await db
       .select({ id: comments.id })
       .from(comments)
-      .where(and(eq(comments.sessionId, sessionId), eq(comments.unread, true)));
+      .where(
+        and(
+          eq(comments.sessionId, sessionId),
+          eq(comments.unread, true),
+          isAmong(comments.id, seenCommentIds),
+        ),
+      );
     if (!session || (!session.unread && unread.length === 0)) return;
     const commentIds = unread.map(({ id }) => id);
     await recordChange(db, { kind: 'markRead', studentId: session.studentId, sessionId, commentIds });

@@ -41,8 +41,20 @@ export function createSignInKeeper(
     return isBusy ? failRefresh({ ok: false, reason: 'refused', status, code: null }) : response;
   };
 
+  const sharedStorage: SupportedStorage = {
+    getItem: (name) => storage.getItem(name),
+    setItem: (name, value) => storage.setItem(name, value),
+    // A sign-out that was stuck behind those retries must not erase whoever has signed in since.
+    removeItem: (name) => (isRetired ? undefined : storage.removeItem(name)),
+  };
+
   const client = createClient(url, key, {
-    auth: { storage, storageKey: SIGN_IN_STORAGE_KEY, autoRefreshToken: false, detectSessionInUrl: false },
+    auth: {
+      storage: sharedStorage,
+      storageKey: SIGN_IN_STORAGE_KEY,
+      autoRefreshToken: false,
+      detectSessionInUrl: false,
+    },
     global: { fetch: watchedFetch },
   });
   client.auth.onAuthStateChange((event, session) => {
