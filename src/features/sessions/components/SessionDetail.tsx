@@ -4,6 +4,7 @@ import { ScoreBadge } from '@/components/Score';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import { CommentComposer } from '@/features/comments/components/CommentComposer';
+import { OfflineBanner } from '@/features/connection/components/OfflineBanner';
 import { useFormat } from '@/lib/i18n/format';
 import { useSettings } from '@/lib/settings';
 import type { SessionRecord } from '../services/session';
@@ -20,13 +21,10 @@ export function SessionDetail({ session, onDelete }: { session: SessionRecord; o
       testID="session-detail"
       scroll={false}
       header={
-        <TopBar
-          title={session.studentName}
+        <><OfflineBanner /><TopBar title={session.studentName}
           subtitle={`${t(`sessionType.${session.type}`)} · ${format.dayAndTime(session.createdAt)}`}
           trailing={<ScoreBadge score={session.score} />}
-        />
-      }
-      footer={<CommentComposer sessionId={session.id} />}
+        /></>} footer={<CommentComposer sessionId={session.id} />}
       overlay={isEditing && <FeedbackSheet session={session} onClose={() => setEditing(false)} />}
     >
       <Summary

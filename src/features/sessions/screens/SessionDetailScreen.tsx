@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
+import { MissingSession } from '@/features/notifications/components/MissingSession';
 import { useFormat } from '@/lib/i18n/format';
 import { useLocalQuery } from '@/lib/localData';
 import type { ScreenProps } from '@/lib/routes';
@@ -26,7 +26,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
     return (
       <Screen scroll={false} header={<TopBar title={t('title')} />}>
         <Loaded query={query}>
-          {() => !removal.isDone && <EmptyState icon="document-outline" title={t('gone.title')} />}
+          {() => !removal.isDone && <MissingSession key={sessionId} />}
         </Loaded>
       </Screen>
     );

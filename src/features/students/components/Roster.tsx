@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { SearchField } from '@/components/SearchField';
+import { FailedWork } from '@/features/connection/components/FailedWork';
+import { FirstPullProgress } from '@/features/connection/components/FirstPullProgress';
 import { raised, sizes } from '@/lib/theme/tokens';
 import { useToday } from '@/lib/useToday';
 import { searchRoster, type RosterEntry } from '../services/roster';
@@ -28,7 +30,9 @@ export function Roster({ roster, onAdd }: { roster: RosterEntry[]; onAdd: () => 
           <View className="gap-4 pb-3">
             {/* While searching, the matches need the room above the keyboard. */}
             {search === '' && <RosterHero roster={roster} today={today} />}
-            <SearchField label={t('search')} value={typed} onChangeText={setTyped} />
+            <FirstPullProgress />
+{search === '' && <FailedWork />}
+<SearchField label={t('search')} value={typed} onChangeText={setTyped} />
           </View>
         }
         ListEmptyComponent={

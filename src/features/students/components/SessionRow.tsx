@@ -9,6 +9,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { gradeOf } from '@/domain/score';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
+import { SyncBadge } from '@/features/connection/components/SyncBadge';
+import { SyncState } from '@/features/connection/components/SyncState';
 import { rangeOf } from '@/features/sessions/services/sessionRange';
 import { useFormat } from '@/lib/i18n/format';
 import type { HistoryEntry } from '../services/history';
@@ -21,13 +23,15 @@ const DISCS = {
 interface Props {
   session: HistoryEntry;
   day: string;
+/** A parent sends no sessions, so theirs are always synced. */
+showsSync: boolean;
 }
 
-export const SessionRow = memo(function SessionRow({ session, day }: Props) {
+export const SessionRow = memo(function SessionRow({ session, day, showsSync }: Props) {
   const { t } = useTranslation(['students', 'comments', 'sync']);
   const format = useFormat();
   const navigation = useNavigation();
-  const { id: sessionId, type, score } = session;
+  const { id: sessionId, type, score, state } = session;
   const passage = format.range(rangeOf(session));
   const occasion = `${t(`sessionType.${type}`)} · ${day}`;
   const unread = Number(session.unread) + session.unreadComments;
@@ -35,10 +39,11 @@ export const SessionRow = memo(function SessionRow({ session, day }: Props) {
     passage,
     occasion,
     t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
-    unread > 0 && t('comments:unread', { count: unread }),
+    showsSync && t(`sync:state.${state}`),
+unread > 0 && t('comments:unread', { count: unread }),
   ];
   return (
-    <Touchable
+    <SyncState recordId={sessionId} state={state} failure={session.failure}><Touchable
       testID="session-row"
       aria-label={spoken.filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('SessionDetail', { sessionId })}
@@ -51,10 +56,10 @@ export const SessionRow = memo(function SessionRow({ session, day }: Props) {
           {occasion}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <UnreadBadge count={unread} />
+          {showsSync && <SyncBadge state={state} />}<UnreadBadge count={unread} />
         </View>
       </View>
       <ScorePill score={score} testID="session-score" />
-    </Touchable>
+    </Touchable></SyncState>
   );
 });

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import { useUnsavedGuard } from '@/components/useUnsavedGuard';
 import type { Role } from '@/domain/kinds';
+import { OfflineBanner } from '@/features/connection/components/OfflineBanner';
+import { SyncState } from '@/features/connection/components/SyncState';
 import { ParentLinks, type ParentLinksHandle } from '@/features/parents/components/ParentLinks';
 import { Progress } from '@/features/progress/components/Progress';
 import { TabBar } from '@/features/sessions/components/TabBar';
@@ -70,17 +73,14 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
       testID="student-detail"
       scroll={false}
       header={
-        <TopBar
-          title={student.name}
+        <><OfflineBanner /><TopBar title={student.name}
           subtitle={`${format.surah(student.position.surah)} · ${format.position(student.position)}`}
           trailing={
             isTeacher && (
               <IconButton icon="ellipsis-horizontal" label={t('more')} onPress={() => setSheet('menu')} />
             )
           }
-        />
-      }
-      footer={isTeacher && actions}
+        /></>} footer={isTeacher && actions}
       overlay={
         sheet === 'menu' && (
           <StudentMenu
@@ -99,7 +99,8 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
         value={tab}
         onChange={setTab}
       />
-      {tab === 'history' && <History student={student} reader={reader} onInvite={invite} />}
+      {student.failure && <View className="px-gutter pb-3"><SyncState recordId={student.id} state={student.state} failure={student.failure} /></View>}
+{tab === 'history' && <History student={student} reader={reader} onInvite={invite} />}
       {tab === 'progress' && (
         <ScrollingTab>
           <Progress studentId={student.id} />

@@ -26,11 +26,6 @@ export const sessions = {
       positionGoesBack: 'The position goes back to {{position}}.',
       done: 'Session deleted',
     },
-    gone: {
-      title: 'This session is no longer here',
-      teacher: 'It has been deleted.',
-      parent: 'The teacher has deleted it, or removed your link to the student.',
-    },
   },
   ar: {
     title: 'الجلسة',
@@ -58,11 +53,6 @@ export const sessions = {
       hint: 'تُحذف معها الأخطاء والتوجيه والتعليقات، وتختفي عند أولياء الأمر أيضًا.',
       positionGoesBack: 'يعود موضع الحفظ إلى {{position}}.',
       done: 'حُذفت الجلسة',
-    },
-    gone: {
-      title: 'لم تعد هذه الجلسة هنا',
-      teacher: 'حُذفت من السجلّ.',
-      parent: 'حذفها المعلّم، أو ألغى ارتباطك بالطالب.',
     },
   },
 } as const;
