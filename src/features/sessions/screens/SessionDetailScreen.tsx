@@ -25,9 +25,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
   if (!session || removal.isDone) {
     return (
       <Screen scroll={false} header={<TopBar title={t('title')} />}>
-        <Loaded query={query}>
-          {() => !removal.isDone && <MissingSession key={sessionId} />}
-        </Loaded>
+        <Loaded query={query}>{() => !removal.isDone && <MissingSession key={sessionId} />}</Loaded>
       </Screen>
     );
   }
@@ -37,7 +35,7 @@ export function SessionDetailScreen({ route }: ScreenProps<'SessionDetail'>) {
     t('remove.hint'),
     before &&
       t('remove.positionGoesBack', {
-        position: `${format.surah(before.surah)} · ${format.position(before)}`,
+        position: format.place(before),
       }),
   ];
   const question = {

@@ -71,7 +71,13 @@ export function History(props: Props) {
         <CardList
           testID="history"
           data={sessions}
-          renderItem={({ item }) => <SessionRow showsSync={props.reader === 'teacher'} session={item} day={format.day(item.createdAt)} />}
+          renderItem={({ item }) => (
+            <SessionRow
+              showsSync={props.reader === 'teacher'}
+              session={item}
+              day={format.day(item.createdAt)}
+            />
+          )}
           onEndReached={readMore}
           onEndReachedThreshold={1.5}
           ListHeaderComponent={<Shortcuts {...props} />}

@@ -24,7 +24,11 @@ export function NoStudents({ onAdd }: { onAdd: () => void }) {
           <LoadingCards />
         </View>
       ) : (
-        <EmptyState icon={state === 'empty' ? 'people-outline' : 'cloud-offline-outline'} title={t(`${state}.title`)} hint={t(`${state}.hint`)}>
+        <EmptyState
+          icon={state === 'empty' ? 'people-outline' : 'cloud-offline-outline'}
+          title={t(`${state}.title`)}
+          hint={t(`${state}.hint`)}
+        >
           <Button icon="add" label={t('add')} onPress={onAdd} />
         </EmptyState>
       )}

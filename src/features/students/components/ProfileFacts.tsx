@@ -13,7 +13,7 @@ export function ProfileFacts({ student }: { student: StudentRecord }) {
   const { position } = student;
   const facts = [
     ['name', 'person-outline', student.name],
-    ['position', 'bookmark-outline', `${format.surah(position.surah)} · ${format.position(position)}`],
+    ['position', 'bookmark-outline', format.place(position)],
     ['teacher', 'school-outline', student.teacherName],
     ['halaqa', 'people-outline', student.halaqa],
     ['birthYear', 'calendar-outline', student.birthYear],

@@ -31,8 +31,8 @@ export function Roster({ roster, onAdd }: { roster: RosterEntry[]; onAdd: () => 
             {/* While searching, the matches need the room above the keyboard. */}
             {search === '' && <RosterHero roster={roster} today={today} />}
             <FirstPullProgress />
-{search === '' && <FailedWork />}
-<SearchField label={t('search')} value={typed} onChangeText={setTyped} />
+            {search === '' && <FailedWork />}
+            <SearchField label={t('search')} value={typed} onChangeText={setTyped} />
           </View>
         }
         ListEmptyComponent={

@@ -7,7 +7,6 @@ import { IconDisc } from '@/components/Icon';
 import { ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { gradeOf } from '@/domain/score';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
 import { SyncBadge } from '@/features/connection/components/SyncBadge';
 import { SyncState } from '@/features/connection/components/SyncState';
@@ -23,8 +22,8 @@ const DISCS = {
 interface Props {
   session: HistoryEntry;
   day: string;
-/** A parent sends no sessions, so theirs are always synced. */
-showsSync: boolean;
+  /** A parent sends no sessions, so theirs are always synced. */
+  showsSync: boolean;
 }
 
 export const SessionRow = memo(function SessionRow({ session, day, showsSync }: Props) {
@@ -38,28 +37,31 @@ export const SessionRow = memo(function SessionRow({ session, day, showsSync }: 
   const spoken = [
     passage,
     occasion,
-    t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
+    format.spokenScore(score),
     showsSync && t(`sync:state.${state}`),
-unread > 0 && t('comments:unread', { count: unread }),
+    unread > 0 && t('comments:unread', { count: unread }),
   ];
   return (
-    <SyncState recordId={sessionId} state={state} failure={session.failure}><Touchable
-      testID="session-row"
-      aria-label={spoken.filter(Boolean).join('. ')}
-      onPress={() => navigation.navigate('SessionDetail', { sessionId })}
-      className={`${CARD_CLASSES} flex-row items-center gap-3`}
-    >
-      <IconDisc {...DISCS[type]} />
-      <View className="flex-1">
-        <Text variant="strong">{passage}</Text>
-        <Text variant="small" color="muted">
-          {occasion}
-        </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          {showsSync && <SyncBadge state={state} />}<UnreadBadge count={unread} />
+    <SyncState recordId={sessionId} state={state} failure={session.failure}>
+      <Touchable
+        testID="session-row"
+        aria-label={spoken.filter(Boolean).join('. ')}
+        onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+        className={`${CARD_CLASSES} flex-row items-center gap-3`}
+      >
+        <IconDisc {...DISCS[type]} />
+        <View className="flex-1">
+          <Text variant="strong">{passage}</Text>
+          <Text variant="small" color="muted">
+            {occasion}
+          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {showsSync && <SyncBadge state={state} />}
+            <UnreadBadge count={unread} />
+          </View>
         </View>
-      </View>
-      <ScorePill score={score} testID="session-score" />
-    </Touchable></SyncState>
+        <ScorePill score={score} testID="session-score" />
+      </Touchable>
+    </SyncState>
   );
 });

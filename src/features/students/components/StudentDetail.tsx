@@ -73,14 +73,20 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
       testID="student-detail"
       scroll={false}
       header={
-        <><OfflineBanner /><TopBar title={student.name}
-          subtitle={`${format.surah(student.position.surah)} · ${format.position(student.position)}`}
-          trailing={
-            isTeacher && (
-              <IconButton icon="ellipsis-horizontal" label={t('more')} onPress={() => setSheet('menu')} />
-            )
-          }
-        /></>} footer={isTeacher && actions}
+        <>
+          <OfflineBanner />
+          <TopBar
+            title={student.name}
+            subtitle={format.place(student.position)}
+            trailing={
+              isTeacher && (
+                <IconButton icon="ellipsis-horizontal" label={t('more')} onPress={() => setSheet('menu')} />
+              )
+            }
+          />
+        </>
+      }
+      footer={isTeacher && actions}
       overlay={
         sheet === 'menu' && (
           <StudentMenu
@@ -99,8 +105,12 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
         value={tab}
         onChange={setTab}
       />
-      {student.failure && <View className="px-gutter pb-3"><SyncState recordId={student.id} state={student.state} failure={student.failure} /></View>}
-{tab === 'history' && <History student={student} reader={reader} onInvite={invite} />}
+      {student.failure && (
+        <View className="px-gutter pb-3">
+          <SyncState recordId={student.id} state={student.state} failure={student.failure} />
+        </View>
+      )}
+      {tab === 'history' && <History student={student} reader={reader} onInvite={invite} />}
       {tab === 'progress' && (
         <ScrollingTab>
           <Progress studentId={student.id} />

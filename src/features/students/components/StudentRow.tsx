@@ -9,7 +9,6 @@ import { Pill } from '@/components/Pill';
 import { ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { gradeOf } from '@/domain/score';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
 import { useFormat } from '@/lib/i18n/format';
 import { colors } from '@/lib/theme/tokens';
@@ -30,13 +29,13 @@ export const StudentRow = memo(function StudentRow({ student, today }: Props) {
   const { width, fontScale } = useWindowDimensions();
   const { id: studentId, name, position, lastHeardAt, lastScore: score, hasDraft, unread } = student;
   const heardToday = wasHeardOn(student, today);
-  const place = `${format.surah(position.surah)} · ${format.position(position)}`;
+  const place = format.place(position);
   const lastHeard = lastHeardAt === null ? t('notHeardYet') : format.day(lastHeardAt);
   const spoken = [
     name,
     place,
     lastHeard,
-    score !== null && t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
+    score !== null && format.spokenScore(score),
     hasDraft && t('draft'),
     unread > 0 && t('comments:unread', { count: unread }),
   ];

@@ -34,7 +34,9 @@ export function RosterScreen() {
   return (
     <Screen testID="roster" scroll={false} header={<Masthead />}>
       <Loaded query={query}>
-        {(roster) => (roster.length > 0 ? <Roster roster={roster} onAdd={add} /> : <NoStudents onAdd={add} />)}
+        {(roster) =>
+          roster.length > 0 ? <Roster roster={roster} onAdd={add} /> : <NoStudents onAdd={add} />
+        }
       </Loaded>
     </Screen>
   );
