@@ -29,6 +29,14 @@ export function SessionDetail({ session, onDelete }: { session: SessionRecord; o
   const [tab, setTab] = useState(firstTab(session));
   const [isEditing, setEditing] = useState(false);
   useMarkOpened(session);
+
+  const count = session.unreadComments;
+  const tabs = TABS.map((value) => ({
+    value,
+    label: t(`tabs.${value}`),
+    alert: value === 'comments' && count > 0 ? t('comments:unread', { count }) : undefined,
+  }));
+
   return (
     <Screen
       testID="session-detail"
@@ -50,12 +58,7 @@ export function SessionDetail({ session, onDelete }: { session: SessionRecord; o
       }
       overlay={isEditing && <FeedbackSheet session={session} onClose={() => setEditing(false)} />}
     >
-      <TabBar
-        label={t('tabs.label')}
-        options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      <TabBar label={t('tabs.label')} options={tabs} value={tab} onChange={setTab} />
       {tab === 'summary' && (
         <Summary
           session={session}

@@ -8,6 +8,6 @@ export function useMarkOpened({ id, unread }: Session): void {
   const store = useLocalStore();
   useEffect(() => {
     // A failure only leaves the badge in place.
-    if (unread) markSessionRead(store, id).catch(() => undefined);
+    if (unread) markSessionRead(store, id, []).catch(() => undefined);
   }, [store, id, unread]);
 }
