@@ -1,1 +1,31 @@
-export const mushaf = { en: {}, ar: {} } as const;
+export const mushaf = {
+  en: {
+    rule: { madd: 'Madd', idgham: 'Idgham', ghunna: 'Ghunna', ikhfa: 'Ikhfa' },
+    tajweedColors: 'Tajweed colors',
+    tajweedOff: 'Tajweed colors are off',
+    textSize: 'Quran text size',
+    surahHeading: 'Surah {{name}}',
+    page: 'Page {{page}}',
+    endOfAyah: 'End of ayah {{ayah}}',
+    earlierMistake: 'Earlier mistake',
+    endOfPassage: 'End of the passage',
+    opening: 'Opening the mushaf',
+    failed: {
+      title: 'Could not open the mushaf',
+      hint: 'Nothing is lost. Check your connection and try again.',
+    },
+  },
+  ar: {
+    rule: { madd: 'مدّ', idgham: 'إدغام', ghunna: 'غنّة', ikhfa: 'إخفاء' },
+    tajweedColors: 'ألوان التجويد',
+    tajweedOff: 'ألوان التجويد مخفية',
+    textSize: 'حجم خط المصحف',
+    surahHeading: 'سورة {{name}}',
+    page: 'الصفحة {{page}}',
+    endOfAyah: 'رأس الآية {{ayah}}',
+    earlierMistake: 'خطأ سابق',
+    endOfPassage: 'نهاية المقطع',
+    opening: 'جارٍ فتح المصحف',
+    failed: { title: 'تعذّر فتح المصحف', hint: 'لم يضِع شيء. تحقّق من الاتصال ثم أعد المحاولة.' },
+  },
+} as const;

@@ -1,0 +1,12 @@
+// What the mushaf needs of a phone: a size on screen, and the bundled font's bytes.
+import { View } from 'react-native';
+
+Object.assign(View.prototype, { getBoundingClientRect: () => ({ width: 390, height: 660 }) });
+
+jest.mock('@/features/mushaf/services/skia', () => ({
+  async loadSkia() {
+    const skia = jest.requireMock('@shopify/react-native-skia');
+    const font = jest.requireActual('node:fs').readFileSync('assets/quran/qaloon.ttf');
+    return { ...skia, loadData: (_asset, read) => skia.loadData(Uint8Array.from(font), read) };
+  },
+}));

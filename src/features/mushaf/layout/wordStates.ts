@@ -1,0 +1,28 @@
+import type { ErrorType, Mark } from '@/domain/marks';
+import { isWord, wordOrdinal } from '@/quran/ayahs';
+import type { WordRef } from '@/quran/types';
+
+export interface WordState {
+  type?: ErrorType;
+  note?: string | null;
+  earlier?: boolean;
+  selected?: boolean;
+}
+
+/** By word ordinal; plain words are left out. */
+export type WordStates = ReadonlyMap<number, WordState>;
+
+export function wordStates(
+  marks: readonly Mark[],
+  earlierMistakes: readonly WordRef[] = [],
+  selectedWord: WordRef | null = null,
+): WordStates {
+  const states = new Map<number, WordState>();
+  function add(ref: WordRef, state: WordState) {
+    if (isWord(ref)) states.set(wordOrdinal(ref), { ...states.get(wordOrdinal(ref)), ...state });
+  }
+  for (const mark of marks) add(mark, { type: mark.type, note: mark.note });
+  for (const ref of earlierMistakes) add(ref, { earlier: true });
+  if (selectedWord) add(selectedWord, { selected: true });
+  return states;
+}
