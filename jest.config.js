@@ -43,6 +43,7 @@ const onPhone = (displayName, { watchPlugins, passWithNoTests, ...preset }) => (
   setupFilesAfterEnv: [
     ...(preset.setupFilesAfterEnv ?? []),
     '<rootDir>/dev/jest/native-modules.ts',
+    '<rootDir>/dev/jest/mushaf.ts',
     '<rootDir>/dev/jest/strict-console.ts',
   ],
 });

@@ -34,7 +34,7 @@ export function ScoreChart({ points }: Pick<ScorePage, 'points'>) {
             variant="small"
             color="muted"
             maxFontSizeMultiplier={1.1}
-            className="absolute start-0"
+            className="absolute w-full"
             style={{ top: yOf(tick) - 10 }}
           >
             {tick}

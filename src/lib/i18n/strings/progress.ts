@@ -19,7 +19,6 @@ export const progress = {
     strongest: { title: 'Strongest surahs', none: 'These appear once another surah has been heard.' },
     rate: 'Errors per ayah: {{rate}}',
     noErrors: 'No errors',
-    reviewSurah: 'Review {{name}}',
   },
   ar: {
     empty: {
@@ -42,6 +41,5 @@ export const progress = {
     strongest: { title: 'السور الأتقن حفظًا', none: 'تظهر بعد تسميع سورة أخرى.' },
     rate: 'الأخطاء لكل آية: {{rate}}',
     noErrors: 'بلا أخطاء',
-    reviewSurah: 'مراجعة سورة {{name}}',
   },
 } as const;
