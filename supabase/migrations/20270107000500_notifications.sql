@@ -19,7 +19,8 @@ create table private.notifications (
   session_id uuid not null references public.sessions on delete cascade,
   parent_id uuid not null references public.profiles on delete cascade,
   claimed_until timestamptz not null default now() + interval '1 minute',
-  sent boolean not null default false,
+  -- Null while the push is still owed.
+  outcome text check (outcome in ('sent', 'no_gateway', 'token_gone')),
   primary key (session_id, parent_id)
 );
 create index on private.notifications (parent_id);
@@ -39,14 +40,15 @@ language sql security definer set search_path = '' as $$
       and link.status = 'active' and link.linked_at <= session.received_at
       and parent.notifications_enabled and parent.push_token is not null
       and not exists (
-        select from private.notifications done where done.session_id = session.id and done.parent_id = parent.id and sent
+        select from private.notifications done
+        where done.session_id = session.id and done.parent_id = parent.id and outcome is not null
       )
   ),
   claimed as (
     insert into private.notifications (session_id, parent_id)
     select claim_notifications.session_id, parent_id from owed order by parent_id
     on conflict (session_id, parent_id) do update set claimed_until = excluded.claimed_until
-    where not notifications.sent and notifications.claimed_until <= now()
+    where notifications.outcome is null and notifications.claimed_until <= now()
     returning parent_id
   )
   select jsonb_build_object(
@@ -59,11 +61,23 @@ language sql security definer set search_path = '' as $$
   );
 $$;
 
-create function public.settle_notification(session_id uuid, parent_id uuid, sent boolean) returns void
+create function public.settle_notification(session_id uuid, parent_id uuid, outcome text) returns void
 language sql security definer set search_path = '' as $$
-  update private.notifications set sent = settle_notification.sent, claimed_until = now()
-  where session_id = settle_notification.session_id and parent_id = settle_notification.parent_id and not sent;
+  update private.notifications set outcome = nullif(settle_notification.outcome, 'failed'), claimed_until = now()
+  where session_id = settle_notification.session_id and parent_id = settle_notification.parent_id and outcome is null;
 $$;
 
 revoke all on function public.claim_notifications, public.settle_notification from public, anon, authenticated;
 grant execute on function public.claim_notifications, public.settle_notification to service_role;
+
+-- Those of the sessions whose push to the caller a gateway accepted, so that the app does not announce them again.
+create function public.pushed_sessions(session_ids uuid[]) returns jsonb
+language sql stable security definer set search_path = '' as $$
+  select to_jsonb(array(
+    select session_id from private.notifications
+    where parent_id = auth.uid() and session_id = any (session_ids) and outcome = 'sent'
+  ));
+$$;
+
+revoke all on function public.pushed_sessions from public, anon;
+grant execute on function public.pushed_sessions to authenticated;

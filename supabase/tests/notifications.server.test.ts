@@ -120,3 +120,13 @@ test("only the session's teacher can notify, and a deleted session needs no push
   expect(await notify(session)).toEqual(sent(0));
   expect(await pushesTo(parent)).toEqual([]);
 });
+
+test('a parent can ask which sessions were really pushed to them', async () => {
+  const parents = await Promise.all([newParent(), newParent(), newParent()]);
+  await Promise.all([gatewayAnswers(parents[1], 500), gatewayAnswers(parents[2], 410)]);
+  const [notified, waiting] = await Promise.all([1, 2].map(() => saveSession(teacher, student.id)));
+  await notify(notified);
+
+  const ask = ({ client }) => client.rpc('pushed_sessions', { session_ids: [notified.id, waiting.id] });
+  expect((await Promise.all(parents.map(ask))).map(({ data }) => data)).toEqual([[notified.id], [], []]);
+});

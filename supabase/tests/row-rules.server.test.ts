@@ -260,7 +260,7 @@ describe('database functions', () => {
     ['create_invite', { teacher_id: id, student_id: id, code: 'AB3K7Q' }],
     ['redeem_invite', { parent_id: id, code: 'AB3K7Q' }],
     ['claim_notifications', { teacher_id: id, session_id: id }],
-    ['settle_notification', { session_id: id, parent_id: id, sent: true }],
+    ['settle_notification', { session_id: id, parent_id: id, outcome: 'sent' }],
   ])('%s is for the Edge Functions alone', async (name, args) => {
     for (const { client } of Object.values(people)) {
       expect((await client.rpc(name, args)).error?.code).toBe(REFUSED);
@@ -271,6 +271,7 @@ describe('database functions', () => {
     ['poll', { known_digest: null }],
     ['pull_changes', { cursors: [] }],
     ['register_push_token', { token: 'x' }],
+    ['pushed_sessions', { session_ids: [id] }],
     ['delete_account', {}],
   ])('%s needs a sign-in', async (name, args) => {
     expect((await newClient().rpc(name, args)).error?.code).toBe(REFUSED);

@@ -23,7 +23,7 @@ async function deliver(sessionId: string, claim: Claim) {
     .rpc('settle_notification', {
       session_id: sessionId,
       parent_id: claim.parent_id,
-      sent: outcome !== 'failed',
+      outcome,
     })
     .throwOnError();
   if (outcome === 'token_gone') {
