@@ -14,10 +14,5 @@ export function configuredServerUrl(): string | null {
   if (!/^https?:$/.test(URL.parse(url)?.protocol ?? '')) {
     throw new Error(`EXPO_PUBLIC_SUPABASE_URL must start with https:// or http://, and it is "${url}".`);
   }
-  if (key.startsWith('sb_secret_')) {
-    throw new Error(
-      'EXPO_PUBLIC_SUPABASE_KEY goes into the app, so it must be the publishable key and not a secret one.',
-    );
-  }
   return url;
 }

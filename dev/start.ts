@@ -27,7 +27,7 @@ async function printNewCodes(mailbox: string) {
   }, 500).unref();
 }
 
-async function startLocalServer(host: string) {
+async function startLocalServer({ forBrowser }: { forBrowser: boolean }) {
   const supabase = await localSupabase(DEVELOPMENT);
   console.log('Starting a local Supabase…');
   const { server, release } = await supabase.joinOrStart();
@@ -35,6 +35,7 @@ async function startLocalServer(host: string) {
   const gateway = await startPushGateway(supabase.gateway);
   await printNewCodes(server.mailbox);
 
+  const host = forBrowser ? LOOPBACK : networkAddress();
   const url = `http://${host}:${DEVELOPMENT.port}`;
   console.log(`The server is at ${url}. Sign in with any email address: its code appears here.`);
   return {
@@ -42,6 +43,7 @@ async function startLocalServer(host: string) {
       EXPO_PUBLIC_SUPABASE_URL: url,
       EXPO_PUBLIC_SUPABASE_KEY: server.key,
       EXPO_PUBLIC_DEV_PUSH_GATEWAY_URL: `http://${host}:${supabase.gateway.port}`,
+      ...(forBrowser && { MODULE_SWAPS: JSON.stringify({ 'src/app/entry.tsx': 'dev/entry.tsx' }) }),
     },
     stop: () => release().finally(gateway?.stop),
   };
@@ -56,10 +58,15 @@ function goOnWithoutServer(error: Error) {
 
 async function main(args: string[]) {
   const run = foregroundRunner();
-  const host = args.includes('--web') ? LOOPBACK : networkAddress();
-  const local = configuredServerUrl() ? null : await startLocalServer(host).catch(goOnWithoutServer);
+  const given = (...flags: string[]) => flags.some((flag) => args.includes(flag));
+  const forBrowser = given('--web', '-w');
+  // Expo would assume a development build, which a fresh clone does not have.
+  const target = given('--dev-client', '-d') ? [] : ['--go'];
+  const local = configuredServerUrl()
+    ? null
+    : await startLocalServer({ forBrowser }).catch(goOnWithoutServer);
   try {
-    process.exitCode = await run('expo', ['start', ...args], local?.env);
+    process.exitCode = await run('expo', ['start', ...target, ...args], local?.env);
   } finally {
     await local?.stop();
   }
