@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { AssessmentScreen } from '@/features/assessment/screens/AssessmentScreen';
 import { ResultScreen } from '@/features/assessment/screens/ResultScreen';
 import { SessionSetupScreen } from '@/features/assessment/screens/SessionSetupScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { WelcomeScreen } from '@/features/auth/screens/WelcomeScreen';
+import { preloadMushaf } from '@/features/mushaf/services/resources';
 import { LinkChildScreen } from '@/features/parents/screens/LinkChildScreen';
 import { SessionDetailScreen } from '@/features/sessions/screens/SessionDetailScreen';
 import { DeleteAccountScreen } from '@/features/settings/screens/DeleteAccountScreen';
@@ -23,6 +25,7 @@ declare module '@react-navigation/core' {
 
 export function RootNavigator() {
   const signedIn = useSettings(({ account }) => account !== null);
+  useEffect(preloadMushaf, []);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {signedIn ? (
