@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorTypeDisc } from '@/components/ErrorTypeDisc';
+import { Text } from '@/components/Text';
+import { countByType, ERROR_TYPES, type Mark } from '@/domain/marks';
+
+export function ErrorTiles({ marks }: { marks: readonly Mark[] }) {
+  const { t } = useTranslation();
+  const counts = countByType(marks);
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {ERROR_TYPES.map((type) => (
+        <View
+          key={type}
+          accessible
+          className="grow basis-2/5 flex-row items-center gap-2.5 rounded-card border border-hairline p-3"
+        >
+          <ErrorTypeDisc type={type} />
+          <View className="flex-1">
+            <Text variant="small" color="muted">
+              {t(`errorType.${type}`)}
+            </Text>
+            <Text variant="title" testID={`count-${type}`}>
+              {counts[type]}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
