@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useLocalWrite } from '@/components/useLocalWrite';
+import { SyncState } from '@/features/connection/components/SyncState';
 import { useFormat } from '@/lib/i18n/format';
 import { isolated } from '@/lib/i18n/language';
 import { deleteComment } from '@/sync/writes';
@@ -51,6 +52,9 @@ export function CommentBubble({ comment, onSeen }: { comment: ThreadComment; onS
         )}
       </View>
       <Text selectable>{comment.body}</Text>
+      {comment.state !== 'synced' && (
+        <SyncState recordId={comment.id} state={comment.state} failure={comment.failure} />
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { Database } from '@/lib/database/localStore';
 import { comments, people, profile, sessions } from '@/lib/database/schema';
 import { failureOf, syncStateOf } from '@/sync/unsentWork';
 
-const listComments = (db: Database, sessionId: string) =>
+export const listComments = (db: Database, sessionId: string) =>
   db
     .select({
       id: comments.id,
@@ -25,11 +25,3 @@ const listComments = (db: Database, sessionId: string) =>
     .orderBy(comments.createdAt, comments.id);
 
 export type ThreadComment = Awaited<ReturnType<typeof listComments>>[number];
-
-export async function readThread(db: Database, sessionId: string) {
-  const [session] = await db
-    .select({ unread: sessions.unread })
-    .from(sessions)
-    .where(eq(sessions.id, sessionId));
-  return { isSessionUnread: session?.unread ?? false, comments: await listComments(db, sessionId) };
-}

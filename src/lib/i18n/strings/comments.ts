@@ -1,9 +1,9 @@
 export const comments = {
   en: {
-    title: 'Comments',
     empty: {
-      parent: 'No comments yet. Ask the teacher a question, or say how practice went at home.',
-      teacher: 'No comments yet. Linked parents can read what you write here, and reply.',
+      title: 'No comments yet',
+      parent: 'Ask the teacher a question, or say how practice went at home.',
+      teacher: 'Linked parents can read what you write here, and reply.',
     },
     write: 'Write a comment',
     send: 'Send comment',
@@ -18,10 +18,10 @@ export const comments = {
     },
   },
   ar: {
-    title: 'التعليقات',
     empty: {
-      parent: 'لا تعليقات بعد. اسأل المعلّم، أو أخبره كيف سارت المراجعة في البيت.',
-      teacher: 'لا تعليقات بعد. ما تكتبه هنا يقرؤه أولياء الأمر المرتبطون ويردّون عليه.',
+      title: 'لا تعليقات بعد',
+      parent: 'اسأل المعلّم، أو أخبره كيف سارت المراجعة في البيت.',
+      teacher: 'ما تكتبه هنا يقرؤه أولياء الأمر المرتبطون ويردّون عليه.',
     },
     write: 'اكتب تعليقًا',
     send: 'إرسال التعليق',
