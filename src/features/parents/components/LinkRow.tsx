@@ -4,6 +4,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { SyncState } from '@/features/connection/components/SyncState';
 import { isolated } from '@/lib/i18n/language';
 import type { Link } from '../services/links';
 import { RevokeButton } from './RevokeButton';
@@ -30,6 +31,7 @@ export function LinkRow({ link }: { link: Link }) {
           </View>
         )}
       </View>
+      {link.state !== 'synced' && <SyncState recordId={link.id} state={link.state} failure={link.failure} />}
     </Card>
   );
 }
