@@ -61,6 +61,7 @@ export function createFakePushGateway(setUp: Partial<FakePhone> = {}) {
       }
       return phone.permission === 'granted' ? phone.token : null;
     },
+    unregister: async () => phone.tray.forEach(dismiss),
     onOpen(handler) {
       const { launchedBy } = phone;
       phone.launchedBy = null;

@@ -1,8 +1,12 @@
 import '@/lib/i18n/setup';
 import '@/lib/theme/global.css';
-import { NavigationContainer, DefaultTheme } from '@react-navigation/native';
+import { NavigationContainer, DefaultTheme, useNavigationContainerRef } from '@react-navigation/native';
+import { useState } from 'react';
+import { NotificationWatcher } from '@/features/notifications/components/NotificationWatcher';
 import { PushGatewayContext, type PushGateway } from '@/features/notifications/services/pushGateway';
 import { useDirection } from '@/lib/i18n/language';
+import type { Routes } from '@/lib/routes';
+import { useSettings } from '@/lib/settings';
 import { colors } from '@/lib/theme/tokens';
 import { AccountScope } from './AccountScope';
 import { RootNavigator } from './RootNavigator';
@@ -14,20 +18,32 @@ const navigationTheme = {
 };
 
 export function App({ pushGateway }: { pushGateway: PushGateway }) {
-  const direction = useDirection();
   return (
     <PushGatewayContext value={pushGateway}>
       <Shell>
         <AccountScope>
-          <NavigationContainer
-            theme={navigationTheme}
-            direction={direction}
-            documentTitle={{ enabled: false }}
-          >
-            <RootNavigator />
-          </NavigationContainer>
+          <Navigation />
         </AccountScope>
       </Shell>
     </PushGatewayContext>
+  );
+}
+
+function Navigation() {
+  const direction = useDirection();
+  const navigation = useNavigationContainerRef<Routes>();
+  const signedIn = useSettings(({ account }) => account !== null);
+  const [ready, setReady] = useState(false);
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <RootNavigator />
+      {ready && signedIn && <NotificationWatcher navigation={navigation} />}
+    </NavigationContainer>
   );
 }

@@ -36,6 +36,11 @@ export const deviceGateway: PushGateway = {
     );
   },
 
+  async unregister() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+
   onOpen(handler) {
     function open({ notification }: Notifications.NotificationResponse) {
       Notifications.clearLastNotificationResponse();

@@ -13,6 +13,8 @@ export type Permission = 'granted' | 'askable' | 'blocked' | 'unsupported';
 export interface PushGateway {
   /** Asks for permission if it may. Null when that is denied, or the device has no token to give. */
   register(): Promise<string | null>;
+  /** Clears the tray and gives up the token. */
+  unregister(): Promise<void>;
   /** Also reports, once, the notification that launched the app. */
   onOpen(handler: (subject: Subject) => void): () => void;
   /** Decides whether a push that arrives while the app is open is shown. */
