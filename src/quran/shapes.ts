@@ -2,7 +2,7 @@
 // its left end on the baseline; x grows to the right and y downwards, as on a canvas.
 import { shapesFile, wordsFile } from './files';
 import { COLOUR_CODES } from './format';
-import { countUpTo, listAt, valueAt } from './packed';
+import { listAt, valueAt, type Column } from './packed';
 import type { TajweedColour } from './types';
 
 /** Words that look the same, colours included, share an id. */
@@ -24,11 +24,14 @@ export const thumnSignShape = (): ShapeId => shapesFile().thumnSign;
 /** Its four words, in reading order. */
 export const basmalaShapes = (): readonly ShapeId[] => shapesFile().basmala;
 
+const valuesOf = (column: Column) => Array.from({ length: column.length }, (_, at) => valueAt(column, at));
+
+let signedWords: Set<number> | undefined;
+
 /** Whether ۞ is printed before the word. */
 export function followsThumnSign(ordinal: number): boolean {
-  const { wordsAfterThumnSign } = shapesFile();
-  const signsSoFar = countUpTo(wordsAfterThumnSign, ordinal);
-  return signsSoFar > 0 && valueAt(wordsAfterThumnSign, signsSoFar - 1) === ordinal;
+  signedWords ??= new Set(valuesOf(shapesFile().wordsAfterThumnSign));
+  return signedWords.has(ordinal);
 }
 
 export const advanceOf = (shape: ShapeId) => valueAt(shapesFile().boxes.advance, shape);

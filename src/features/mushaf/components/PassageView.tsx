@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useState, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -66,12 +66,9 @@ export function PassageView({ passage, painter, bookmark, viewHeight, ref, ...pr
   const { place, setTopRow } = usePlace(openingRow);
   const scroller = useScroller(openingRow, rowHeight, setTopRow);
   const { actions, touchProps } = useTouches(scroller, props);
+  const states = wordStates(marks, earlierMistakes, selectedWord);
 
   const selectedRow = selectedWord ? passage.rowOfWord(wordOrdinal(selectedWord)) : null;
-  const states = useMemo(
-    () => wordStates(marks, earlierMistakes, selectedWord),
-    [marks, earlierMistakes, selectedWord],
-  );
   const frame = useReveal(scroller, { row: selectedRow, rowHeight, coveredHeight, viewHeight });
 
   useAutoScroll(scroller, {
@@ -96,7 +93,10 @@ export function PassageView({ passage, painter, bookmark, viewHeight, ref, ...pr
     function jumpTo(row: number) {
       const topRow = Math.min(row, lastTopRow);
       setTopRow(topRow);
-      scroller.scrollTo(topRow * rowHeight, false);
+      const scroll = () => scroller.scrollTo(topRow * rowHeight, false);
+      scroll();
+      // Android scrolls before it lays out, and so stops short in a passage that has just been extended.
+      requestAnimationFrame(scroll);
     }
     return {
       scrollToWord: (word) => jumpTo(passage.rowToReadFrom(wordOrdinal(word))),

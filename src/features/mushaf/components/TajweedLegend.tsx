@@ -14,12 +14,12 @@ export function TajweedLegend() {
   return (
     <View
       testID="tajweed-legend"
-      className="w-full max-w-column flex-row items-center gap-3 self-center px-gutter"
+      className="w-full max-w-column flex-row items-center gap-3 self-center border-b border-track px-gutter"
     >
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-1">
+      <View className="flex-1 flex-row flex-wrap gap-x-1">
         {coloured ? (
           RULES.map((rule) => (
-            <View key={rule} className="flex-row items-center gap-1">
+            <View key={rule} className="grow flex-row items-center gap-1">
               <View className="h-2 w-2 rounded-full" style={{ backgroundColor: tajweedColors[rule] }} />
               <Text variant="small" color="slate">
                 {t(`rule.${rule}`)}

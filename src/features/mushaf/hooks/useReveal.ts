@@ -25,12 +25,13 @@ export function useReveal({ motion, scrollTo }: Scroller, options: Options) {
     // By the next frame the scroller has grown by the covered height.
     const request = requestAnimationFrame(() =>
       frame.current?.measureInWindow((_x, y, _width, height) => {
+        if (!height) return;
         roomBelow.current = Math.max(Math.min(roomBelow.current, screenBottom - y - height), 0);
         const uncovered = height - Math.max(coveredHeight - roomBelow.current, 0);
         const top = row * rowHeight;
         const now = motion.offset.get();
         const wanted = Math.min(Math.max(now, top + 1.25 * rowHeight - uncovered), top);
-        if (wanted !== now) scrollTo(wanted, true);
+        if (wanted !== now) scrollTo(wanted, Math.abs(wanted - now) < height);
       }),
     );
     return () => cancelAnimationFrame(request);

@@ -16,6 +16,7 @@ export function pageMetrics(textSize: number, width: number) {
     fontSize,
     rowHeight,
     baseline: Math.round(rowHeight * 0.6),
+    headingBaseline: Math.round(rowHeight * 0.67),
     lineWidth: width - 2 * sizes.gutter,
   };
 }

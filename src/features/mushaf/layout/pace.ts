@@ -4,7 +4,7 @@ import type { Passage } from './passage';
 const WORDS_A_MINUTE = [20, 35, 55, 80, 110];
 
 /** Auto-scroll's pace in points a second. It follows the words, so the text's size does not change it. */
-export const scrollPace = ({ height, wordCount }: Passage, speed: number) =>
+export const scrollPace = ({ height, wordCount }: Pick<Passage, 'height' | 'wordCount'>, speed: number) =>
   ((WORDS_A_MINUTE[speed - 1] ?? 0) / 60) * (height / wordCount);
 
 interface Glide {

@@ -19,7 +19,9 @@ export function wordStates(
 ): WordStates {
   const states = new Map<number, WordState>();
   function add(ref: WordRef, state: WordState) {
-    if (isWord(ref)) states.set(wordOrdinal(ref), { ...states.get(wordOrdinal(ref)), ...state });
+    if (!isWord(ref)) return;
+    const word = wordOrdinal(ref);
+    states.set(word, Object.assign(state, states.get(word)));
   }
   for (const mark of marks) add(mark, { type: mark.type, note: mark.note });
   for (const ref of earlierMistakes) add(ref, { earlier: true });

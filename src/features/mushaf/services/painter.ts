@@ -16,12 +16,13 @@ function glyphsByColour(rows: readonly RowAt[], metrics: PageMetrics, tajweed: b
   const scale = pointsPerUnit(metrics);
   const runs: Record<string, { ids: number[]; places: SkPoint[] }> = {};
   for (const { row, top } of rows) {
+    const baseline = top + (row.kind === 'heading' ? metrics.headingBaseline : metrics.baseline);
     for (const { kind, shape, left } of row.pieces) {
       const plain = kind === 'word' ? colors.mushaf : colors.brand;
       for (const { id, x, y, colour } of glyphsOf(shape)) {
         const run = (runs[tajweed && colour ? tajweedColors[colour] : plain] ??= { ids: [], places: [] });
         run.ids.push(id);
-        run.places.push({ x: left + x * scale, y: top + metrics.baseline + y * scale });
+        run.places.push({ x: left + x * scale, y: baseline + y * scale });
       }
     }
   }
