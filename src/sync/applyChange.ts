@@ -3,7 +3,7 @@ import { winningPart, type Edit } from '@/domain/merge';
 import type { Position } from '@/domain/position';
 import type { Change, StudentFields } from '@/lib/database/changes';
 import type { Database } from '@/lib/database/localStore';
-import { comments, drafts, marks, parentLinks, profile, sessions, students } from '@/lib/database/schema';
+import { comments, marks, parentLinks, profile, sessions, students } from '@/lib/database/schema';
 import { upsertAll } from '@/lib/database/bulk';
 
 export const findStudent = async (db: Database, id: string) =>
@@ -15,11 +15,6 @@ export const findSession = async (db: Database, id: string) =>
 async function editStudent(db: Database, id: string, edit: Edit<StudentFields>) {
   const student = await findStudent(db, id);
   if (student) await db.update(students).set(winningPart(student.stamps, edit)).where(eq(students.id, id));
-}
-
-export async function removeStudent(db: Database, id: string) {
-  await db.delete(students).where(eq(students.id, id));
-  await db.delete(drafts).where(eq(drafts.studentId, id));
 }
 
 /** Wherever the session's position still stands, the one before it takes its place. The server does the same. */
@@ -61,7 +56,7 @@ export async function applyChange(db: Database, change: Change): Promise<unknown
     case 'editStudent':
       return editStudent(db, change.studentId, change.edit);
     case 'deleteStudent':
-      return removeStudent(db, change.studentId);
+      return db.delete(students).where(eq(students.id, change.studentId));
     case 'revokeLink':
       return db.update(parentLinks).set({ status: 'revoked' }).where(eq(parentLinks.id, change.linkId));
     case 'saveSession': {

@@ -49,14 +49,16 @@ export const dropEntries = (db: Database, entries: OutboxEntry[]) =>
   );
 
 /** Shows the change on this device and queues it for the server. */
-export async function recordChange(db: Database, change: Change): Promise<void> {
+export async function recordChange(db: Database, change: Change, lastKnownName?: string): Promise<void> {
   const studentId = 'studentId' in change ? change.studentId : null;
+  const student =
+    change.kind === 'addStudent' ? change.student : studentId && (await findStudent(db, studentId));
   await db.insert(outbox).values({
     change,
     recordId: recordIdOf(change),
     studentId,
     sessionId: 'sessionId' in change ? change.sessionId : null,
-    studentName: studentId && (await findStudent(db, studentId))?.name,
+    studentName: student ? student.name : lastKnownName,
     queuedAt: Date.now(),
   });
   await applyChange(db, change);

@@ -3,7 +3,6 @@ import { or, type SQL } from 'drizzle-orm';
 import type { Database } from '@/lib/database/localStore';
 import { comments, outbox, sessions, students, type OutboxEntry } from '@/lib/database/schema';
 import { isAmong } from '@/lib/database/bulk';
-import { removeStudent } from './applyChange';
 import { dropEntries, entriesWhere, failEntry, isCreation, isKind } from './outbox';
 
 async function failAsGone(db: Database, entries: OutboxEntry[]) {
@@ -19,13 +18,13 @@ export async function queuedStudentIds(db: Database, condition?: SQL) {
   return rows.map(({ id }) => id).filter((id) => id !== null);
 }
 
-/** A student that the server no longer lists was deleted, or this parent's link was revoked. */
+/** A student that the server no longer lists was deleted, or this parent's link was revoked. A draft stays. */
 export async function purgeUnlisted(db: Database, listedIds: string[]) {
   const kept = new Set([...listedIds, ...(await queuedStudentIds(db, isKind('addStudent')))]);
   const onDevice = await db.select({ id: students.id }).from(students);
   const known = new Set([...onDevice.map(({ id }) => id), ...(await queuedStudentIds(db))]);
   const gone = [...known].filter((id) => !kept.has(id));
-  for (const id of gone) await removeStudent(db, id);
+  await db.delete(students).where(isAmong(students.id, gone));
   return failAsGone(db, await entriesWhere(db, isAmong(outbox.studentId, gone)));
 }
 

@@ -176,19 +176,19 @@ test("a change that keeps failing holds back no other student's, and stays on to
 
 test('sessions saved for a student who was deleted elsewhere are kept as failed work, marks and all', async () => {
   const { first, second, studentId } = await twoPhones();
-  const [offline, onScreen] = [assessmentOf(studentId), assessmentOf(studentId)];
+  const [offline, onScreen] = [assessmentOf(studentId), assessmentOf(studentId, { studentName: 'أحمد' })];
   await first.does(saveSession, offline);
   await first.store.write((db) => db.insert(drafts).values({ studentId, body: {}, updatedAt: 1 }));
   await second.does(deleteStudent, studentId);
   await syncInTurn(second, first);
-  expect(await first.rows(drafts)).toEqual([]);
+  expect(await first.rows(drafts)).toHaveLength(1);
   await first.does(saveSession, onScreen);
   await syncInTurn(first, second);
 
   for (const phone of [first, second]) expect(await phone.rows(students)).toEqual([]);
   expect(await first.store.read(listFailedWork)).toMatchObject([
     { recordId: offline.id, reason: 'gone', studentName: 'أحمد', change: { marks: offline.marks } },
-    { recordId: onScreen.id, reason: 'gone', change: { session: { score: 75 } } },
+    { recordId: onScreen.id, reason: 'gone', studentName: 'أحمد', change: { session: { score: 75 } } },
   ]);
 });
 

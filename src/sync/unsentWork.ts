@@ -4,7 +4,7 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Change, FailureReason } from '@/lib/database/changes';
 import type { Database, LocalStore } from '@/lib/database/localStore';
 import { comments, drafts, outbox, students } from '@/lib/database/schema';
-import { removeSession, removeStudent } from './applyChange';
+import { removeSession } from './applyChange';
 import { dropEntries, entriesWhere, isCreation, lineageOf } from './outbox';
 import { pullAgain } from './serverState';
 
@@ -41,8 +41,7 @@ export async function listFailedWork(db: Database): Promise<FailedWork[]> {
 /** What erasing this file would lose: pending or failed records, and drafts. */
 export async function countUnsentWork(db: Database): Promise<{ records: number; drafts: number }> {
   const [unsent] = await db.select({ records: countDistinct(outbox.recordId) }).from(outbox);
-  const resumable = inArray(drafts.studentId, db.select({ id: students.id }).from(students));
-  return { records: unsent?.records ?? 0, drafts: await db.$count(drafts, resumable) };
+  return { records: unsent?.records ?? 0, drafts: await db.$count(drafts) };
 }
 
 const failedEntries = (db: Database, recordId: string) =>
@@ -76,7 +75,7 @@ export const discardFailed = (store: LocalStore, recordId: string) =>
     await pullAgain(db, studentId);
     if (!isCreation(change)) return;
     await db.delete(outbox).where(or(eq(outbox.recordId, recordId), eq(outbox.sessionId, recordId)));
-    if (change.kind === 'addStudent') await removeStudent(db, recordId);
+    if (change.kind === 'addStudent') await db.delete(students).where(eq(students.id, recordId));
     if (change.kind === 'addComment') await db.delete(comments).where(eq(comments.id, recordId));
     if (change.kind === 'saveSession') {
       await removeSession(db, recordId, change.studentId, change.session.positionBefore);

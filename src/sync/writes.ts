@@ -20,6 +20,8 @@ export type StudentDetails = Omit<StudentFields, 'position'> & { position: AyahR
 export interface FinishedAssessment {
   id: string;
   studentId: string;
+  /** Names the failed work if the student has gone. */
+  studentName?: string;
   type: SessionType;
   range: AyahRange;
   ayahCount: number;
@@ -95,6 +97,7 @@ export const deleteStudent = (store: LocalStore, studentId: string) =>
     if (!(await findStudent(db, studentId))) return;
     await dropQueuedWork(db, eq(outbox.studentId, studentId), 'addStudent');
     await recordChange(db, { kind: 'deleteStudent', studentId });
+    await db.delete(drafts).where(eq(drafts.studentId, studentId));
   });
 
 /** Saves once however often it is called. If the student has gone meanwhile, it is kept as failed work. */
@@ -130,7 +133,11 @@ export const saveSession = (store: LocalStore, assessment: FinishedAssessment) =
       unread: false,
       stamps: {},
     };
-    await recordChange(db, { kind: 'saveSession', studentId, sessionId: id, session, marks, edit });
+    await recordChange(
+      db,
+      { kind: 'saveSession', studentId, sessionId: id, session, marks, edit },
+      assessment.studentName,
+    );
     await recordChange(db, { kind: 'notifyParents', studentId, sessionId: id });
     await db.delete(drafts).where(eq(drafts.studentId, studentId));
   });

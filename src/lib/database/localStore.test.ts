@@ -1,4 +1,7 @@
 import { eq } from 'drizzle-orm';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { readdirSync } from 'node:fs';
+import generated from '../../../drizzle/migrations';
 import { openLocalStore } from './localStore';
 import { drafts } from './schema';
 
@@ -32,4 +35,16 @@ test('only a write that changes a row gives the change signal', async () => {
   expect(changed).not.toHaveBeenCalled();
   await store.write((db) => db.insert(drafts).values(draft('a')));
   expect(changed).toHaveBeenCalledTimes(1);
+});
+
+test('a failed migration keeps a file that has data, and leaves no empty one behind', async () => {
+  const store = await openLocalStore('used.db');
+  await store.write((db) => db.insert(drafts).values(draft('a')));
+  await store.close();
+
+  const broken = jest.replaceProperty(generated, 'migrations', { ...generated.migrations, next: 'not sql' });
+  for (const name of ['used.db', 'new.db']) await expect(openLocalStore(name)).rejects.toThrow('not sql');
+  broken.restore();
+  expect(readdirSync(defaultDatabaseDirectory)).not.toContain('new.db');
+  expect(await allDrafts(await openLocalStore('used.db'))).toEqual([draft('a')]);
 });

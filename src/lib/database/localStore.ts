@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { migrate } from './migrate';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { countMigrations, migrate } from './migrate';
 
 export type Database = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
 
@@ -33,10 +33,24 @@ const connect = (file: SQLiteDatabase): Database =>
     { casing: 'snake_case' },
   );
 
-export async function openLocalStore(fileName: string): Promise<LocalStore> {
+async function openMigrated(fileName: string): Promise<SQLiteDatabase> {
   const file = await openDatabaseAsync(fileName);
-  // FULL makes a commit survive a flat battery, not only a killed app.
-  await file.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  try {
+    // FULL makes a commit survive a flat battery, not only a killed app.
+    await file.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+    await migrate(connect(file));
+    return file;
+  } catch (error) {
+    // A browser has room for only a few files, so one that is known to hold no tables is not left behind.
+    const migrationsApplied = await countMigrations(connect(file)).catch(() => null);
+    await file.closeAsync();
+    if (migrationsApplied === 0) await deleteDatabaseAsync(fileName);
+    throw error;
+  }
+}
+
+export async function openLocalStore(fileName: string): Promise<LocalStore> {
+  const file = await openMigrated(fileName);
   const db = connect(file);
   const listeners = new Set<() => void>();
   let lastTask: Promise<unknown> = Promise.resolve();
@@ -49,7 +63,6 @@ export async function openLocalStore(fileName: string): Promise<LocalStore> {
 
   const countChanges = async () => (await db.get<[number]>(sql`select total_changes()`))[0];
 
-  await migrate(db);
   let changesSeen = await countChanges();
 
   return {

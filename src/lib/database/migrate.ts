@@ -2,10 +2,12 @@ import { sql } from 'drizzle-orm';
 import generated from '../../../drizzle/migrations';
 import type { Database } from './localStore';
 
-/** Applies the generated migrations that the file lacks; its user_version counts those it has. */
+export const countMigrations = async (db: Database) => (await db.get<[number]>(sql`PRAGMA user_version`))[0];
+
+/** Applies the generated migrations that the file lacks. */
 export async function migrate(db: Database): Promise<void> {
   const migrations: string[] = Object.values(generated.migrations);
-  const [applied] = await db.get<[number]>(sql`PRAGMA user_version`);
+  const applied = await countMigrations(db);
   if (applied >= migrations.length) return;
 
   // A migration that rebuilds a table drops the old one, which would cascade to its children.

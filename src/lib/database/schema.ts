@@ -88,6 +88,14 @@ export const sessions = sqliteTable(
   (session) => [
     index('sessions_by_student').on(session.studentId, session.createdAt),
     index('sessions_by_type').on(session.studentId, session.type, session.createdAt),
+    index('sessions_by_passage').on(
+      session.studentId,
+      session.type,
+      session.startSurah,
+      session.endSurah,
+      session.endAyah,
+      session.score,
+    ),
     index('sessions_by_unread').on(session.unread, session.studentId),
   ],
 );

@@ -111,6 +111,7 @@ CREATE TABLE `sessions` (
 --> statement-breakpoint
 CREATE INDEX `sessions_by_student` ON `sessions` (`student_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `sessions_by_type` ON `sessions` (`student_id`,`type`,`created_at`);--> statement-breakpoint
+CREATE INDEX `sessions_by_passage` ON `sessions` (`student_id`,`type`,`start_surah`,`end_surah`,`end_ayah`,`score`);--> statement-breakpoint
 CREATE INDEX `sessions_by_unread` ON `sessions` (`unread`,`student_id`);--> statement-breakpoint
 CREATE TABLE `students` (
 	`id` text PRIMARY KEY NOT NULL,
