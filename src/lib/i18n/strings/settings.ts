@@ -1,1 +1,112 @@
-export const settings = { en: {}, ar: {} } as const;
+export const settings = {
+  en: {
+    editName: 'Edit your name',
+    language: 'Language',
+    textSize: 'Quran text size',
+    account: 'Account',
+    signOut: {
+      action: 'Sign out',
+      title: 'Sign out of this device?',
+      erased:
+        'Your data is removed from this device, and comes back when you sign in. Signing in needs a connection.',
+      kept: 'This work stays on this device until you next sign in here with the same email.',
+      changes_one: '{{count}} change has not synced yet.',
+      changes_other: '{{count}} changes have not synced yet.',
+      drafts_one: '{{count}} assessment is still a draft.',
+      drafts_other: '{{count}} assessments are still drafts.',
+    },
+    deletion: {
+      action: 'Delete account',
+      title: 'This cannot be undone',
+      teacher:
+        'Your students and all their sessions are deleted with your account. Their parents lose them too.',
+      parent:
+        'Your links and comments are deleted with your account. The teacher keeps your children’s records.',
+      lost: { students: 'Students', sessions: 'Sessions', links: 'Links', comments: 'Comments' },
+      partial: 'Not everything has reached this device yet, so there may be more.',
+      word: 'delete',
+      confirm: 'Type “{{word}}” to confirm',
+      keepStudents: 'Keep my students',
+      keepAccount: 'Keep my account',
+      problem: {
+        offline: 'Connect to delete your account',
+        timeout: 'The server took too long to answer. Try again.',
+        signed_out: 'Sign in again to delete your account',
+        refused: 'The server could not delete your account. Try again in a moment.',
+      },
+    },
+    about: {
+      title: 'Text and credits',
+      edition: {
+        title: 'Qaloon from Nafi‘',
+        text: 'The Uthmanic Qaloun edition, version 2.1. Other printed Qaloon mushafs may number some ayahs differently.',
+      },
+      publisher: {
+        title: 'Quran text and font',
+        text: 'King Fahd Glorious Quran Printing Complex, Madinah.',
+      },
+      tajweed: {
+        title: 'Tajweed colours',
+        text: 'Midad derives them by rule from the text’s own signs. No scholar has reviewed the colouring.',
+      },
+      typeface: { title: 'Interface font', text: 'Readex Pro, under the SIL Open Font License.' },
+      version: 'Midad, version {{version}}',
+    },
+  },
+  ar: {
+    editName: 'تعديل اسمك',
+    language: 'اللغة',
+    textSize: 'حجم خط المصحف',
+    account: 'الحساب',
+    signOut: {
+      action: 'تسجيل الخروج',
+      title: 'هل تخرج من حسابك؟',
+      erased: 'تُمحى بياناتك من هذا الجهاز، وتعود حين تدخل من جديد. يحتاج الدخول إلى اتصال بالإنترنت.',
+      kept: 'يبقى عملك محفوظًا على هذا الجهاز حتى تدخل منه بالبريد نفسه.',
+      changes_zero: 'تمت مزامنة كل التغييرات.',
+      changes_one: 'لديك تغيير واحد لم تتم مزامنته.',
+      changes_two: 'لديك تغييران لم تتم مزامنتهما.',
+      changes_few: 'لديك {{count}} تغييرات لم تتم مزامنتها.',
+      changes_many: 'لديك {{count}} تغييرًا لم تتم مزامنتها.',
+      changes_other: 'لديك {{count}} تغيير لم تتم مزامنتها.',
+      drafts_zero: 'لا مسوّدات لديك.',
+      drafts_one: 'لديك مسوّدة تسميع لم تكتمل.',
+      drafts_two: 'لديك مسوّدتا تسميع لم تكتملا.',
+      drafts_few: 'لديك {{count}} مسوّدات تسميع لم تكتمل.',
+      drafts_many: 'لديك {{count}} مسوّدة تسميع لم تكتمل.',
+      drafts_other: 'لديك {{count}} مسوّدة تسميع لم تكتمل.',
+    },
+    deletion: {
+      action: 'حذف الحساب',
+      title: 'لا رجعة في هذا الحذف',
+      teacher: 'تُحذف مع حسابك سجلّات طلابك وجلساتهم كلها، ولن يراها أولياء أمورهم بعد ذلك.',
+      parent: 'تُحذف مع حسابك تعليقاتك وارتباطك بأبنائك، وتبقى سجلّاتهم عند المعلّم.',
+      lost: { students: 'الطلاب', sessions: 'الجلسات', links: 'الارتباطات', comments: 'التعليقات' },
+      partial: 'لم تصل كل بياناتك إلى هذا الجهاز بعد، فقد يكون العدد أكبر.',
+      word: 'حذف',
+      confirm: 'اكتب «{{word}}» للتأكيد',
+      keepStudents: 'الاحتفاظ بطلابي',
+      keepAccount: 'الاحتفاظ بحسابي',
+      problem: {
+        offline: 'اتصل بالإنترنت لحذف حسابك',
+        timeout: 'تأخّر الخادم في الرد. أعد المحاولة.',
+        signed_out: 'ادخل من جديد لتحذف حسابك',
+        refused: 'تعذّر على الخادم حذف حسابك. أعد المحاولة بعد قليل.',
+      },
+    },
+    about: {
+      title: 'عن المصحف والتطبيق',
+      edition: {
+        title: 'رواية قالون عن نافع',
+        text: 'بالرسم العثماني، الإصدار 2.1. قد يختلف ترقيم بعض الآيات في طبعات أخرى من مصحف قالون.',
+      },
+      publisher: { title: 'نص المصحف وخطّه', text: 'مجمع الملك فهد لطباعة المصحف الشريف بالمدينة المنورة.' },
+      tajweed: {
+        title: 'ألوان التجويد',
+        text: 'يستخرجها مِداد آليًا من علامات الضبط، ولم يراجعها أحد من أهل العلم.',
+      },
+      typeface: { title: 'خط الواجهة', text: 'خط Readex Pro، برخصة الخطوط المفتوحة SIL.' },
+      version: 'مِداد، الإصدار {{version}}',
+    },
+  },
+} as const;
