@@ -38,6 +38,7 @@ export async function renderApp({
   role = 'teacher',
   language = 'en',
   fill,
+  settings,
   pushGateway = createFakePushGateway(),
 } = {}) {
   const accountId = role && randomUUID();
@@ -60,7 +61,12 @@ export async function renderApp({
   await fill?.(prepared, accountId);
   await file.release();
 
-  changeSettings({ ...useSettings.getInitialState(), language, account: role && { id: accountId, role } });
+  changeSettings({
+    ...useSettings.getInitialState(),
+    language,
+    account: role && { id: accountId, role },
+    ...settings,
+  });
   openLocalStore.mockClear();
   await render(<App pushGateway={pushGateway} />);
   await waitFor(() => expect(openLocalStore).toHaveBeenCalled());

@@ -52,3 +52,29 @@ export async function openAs(page, t, role, displayName) {
   await openAccount(page, t, account);
   return account;
 }
+
+/** Opens the question that signing out asks, and returns a function that agrees to it. */
+export async function askToSignOut(page, t) {
+  await openTab(page, t, 'settings');
+  await button(page, t('settings:signOut.action')).tap();
+  await expect(page.getByTestId('dialog')).toBeVisible();
+  return async () => {
+    await button(page.getByTestId('dialog'), t('settings:signOut.action')).tap();
+    await expect(button(page, t('auth:continueWithEmail'))).toBeVisible();
+  };
+}
+
+/** Searches every byte that the app has stored in this browser. */
+const deviceHolds = (page, text) =>
+  page.evaluate(async (wanted) => {
+    async function holds(entry) {
+      if (entry.kind === 'file') return (await (await entry.getFile()).text()).includes(wanted);
+      for await (const child of entry.values()) if (await holds(child)) return true;
+      return false;
+    }
+    return JSON.stringify(localStorage).includes(wanted) || holds(await navigator.storage.getDirectory());
+  }, text);
+
+/** Retried, because a file cannot be read in the instant that SQLite writes to it. */
+export const expectOnDevice = (page, text, isThere = true) =>
+  expect(async () => expect(await deviceHolds(page, text), text).toBe(isThere)).toPass({ timeout: 20_000 });

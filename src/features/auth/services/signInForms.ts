@@ -30,6 +30,7 @@ export const profileForm = nameForm.shape({ role: yup.string().oneOf(ROLES).requ
 
 /** A code's length is the server's choice, so only one that is pasted or autofilled is known to be whole. */
 export function arrivedWhole(before: string, after: string): boolean {
-  const code = digitsOf(after);
-  return WHOLE_CODE.test(code) && code.length - digitsOf(before).length > 1;
+  const [shorter = '', longer = ''] = [before, after].map(digitsOf).sort((a, b) => a.length - b.length);
+  const isKeystroke = [...longer].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+  return WHOLE_CODE.test(digitsOf(after)) && shorter !== longer && !isKeystroke;
 }
