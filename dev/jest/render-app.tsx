@@ -1,4 +1,5 @@
 // The whole app on real SQLite, as a phone with no signal. Import it before anything in src.
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, waitFor } from '@testing-library/react-native';
 import { t } from 'i18next';
 import { randomUUID } from 'node:crypto';
@@ -7,6 +8,8 @@ import { holdAccountFile } from '@/features/auth/services/accountFiles';
 import { openLocalStore } from '@/lib/database/localStore';
 import { drafts } from '@/lib/database/schema';
 import { changeSettings, useSettings } from '@/lib/settings';
+import { server } from '@/lib/supabase/server';
+import { SIGN_IN_STORAGE_KEY } from '@/lib/supabase/signInKeeper';
 import { keepProfile } from '@/sync/account';
 import { writeServerState } from '@/sync/serverState';
 import { createFakePushGateway } from '../fake-push-gateway';
@@ -33,6 +36,20 @@ jest.mock('@/lib/database/localStore', () => {
   return { ...actual, openLocalStore: jest.fn(actual.openLocalStore) };
 });
 
+async function signInBefore(store, { id, role, language }) {
+  const session = { user: { id }, access_token: id, refresh_token: id, expires_at: Date.now() / 1000 + 3600 };
+  await AsyncStorage.setItem(SIGN_IN_STORAGE_KEY, JSON.stringify(session));
+  await keepProfile(store, {
+    id,
+    role,
+    language,
+    displayName: `Sample ${role}`,
+    notificationsEnabled: true,
+    stamps: {},
+  });
+  await store.write((db) => writeServerState(db, { hasPulled: true }));
+}
+
 /** With `role: null` nobody is signed in. `fill(store, accountId)` runs before the app starts. */
 export async function renderApp({
   role = 'teacher',
@@ -41,23 +58,13 @@ export async function renderApp({
   settings,
   pushGateway = createFakePushGateway(),
 } = {}) {
+  await AsyncStorage.removeItem(SIGN_IN_STORAGE_KEY);
+  await server.signOut();
   const accountId = role && randomUUID();
   const file = holdAccountFile(accountId);
   const prepared = await file.opened;
-  if (role) {
-    const displayName = `Sample ${role}`;
-    await keepProfile(prepared, {
-      id: accountId,
-      role,
-      displayName,
-      language,
-      notificationsEnabled: true,
-      stamps: {},
-    });
-    await prepared.write((db) => writeServerState(db, { hasPulled: true }));
-  } else {
-    await prepared.write((db) => db.delete(drafts));
-  }
+  if (role) await signInBefore(prepared, { id: accountId, role, language });
+  else await prepared.write((db) => db.delete(drafts));
   await fill?.(prepared, accountId);
   await file.release();
 

@@ -22,7 +22,7 @@ export function About() {
         ))}
       </Card>
       <Text variant="small" color="muted" align="center" className="py-2">
-        {t('about.version', { version: Constants.expoConfig?.version })}
+        {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Section>
   );
