@@ -104,10 +104,10 @@ test('sign-in outlasts a stalled server, a rate limit, a mistyped address and a 
   await address.fill(email);
   await send.tap();
   await readCode(email);
-  await expect(page.getByTestId('resend')).toBeDisabled();
+  await expect(page.getByTestId('resend-wait')).toBeVisible();
   await page.clock.fastForward(60_000);
   await button(page, t('auth:code.resend')).tap();
-  await expect(page.getByTestId('resend')).toBeDisabled();
+  await expect(page.getByTestId('resend-wait')).toBeVisible();
 
   // The signal goes just after the code is spent.
   await page.route('**/rest/v1/profiles*', (route) => route.abort(), { times: 1 });

@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
 import { secondsUntilResend, type SentCode } from '../services/emailCode';
 
 interface Props {
@@ -19,14 +21,12 @@ export function ResendButton({ sent, ...props }: Props) {
     const timer = setInterval(() => setSeconds(secondsUntilResend(sent)), 1000);
     return () => clearInterval(timer);
   }, [sent, isWaiting]);
+  if (!isWaiting) return <Button {...props} compact tone="brand" label={t('code.resend')} />;
   return (
-    <Button
-      {...props}
-      compact
-      tone="brand"
-      testID="resend"
-      disabled={isWaiting}
-      label={isWaiting ? t('code.resendIn', { seconds }) : t('code.resend')}
-    />
+    <View className="min-h-touch justify-center">
+      <Text testID="resend-wait" color="muted" align="center">
+        {t('code.resendIn', { seconds })}
+      </Text>
+    </View>
   );
 }

@@ -1,10 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { InferType } from 'yup';
-import { FormField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { useUnsavedGuard } from '@/components/useUnsavedGuard';
 import { ROLES } from '@/domain/kinds';
@@ -14,16 +12,12 @@ import { useServerStep } from '../hooks/useServerStep';
 import { enterAccount } from '../services/deviceAccount';
 import { requiredServer } from '../services/requiredServer';
 import { profileForm } from '../services/signInForms';
+import { NameField } from './NameField';
 import { RoleCard } from './RoleCard';
 import { SignInStep } from './SignInStep';
+import { VerifiedEmail } from './VerifiedEmail';
 
-interface Props {
-  accountId: string;
-  email: string;
-  children: ReactNode;
-}
-
-export function RoleStep({ accountId, email, children }: Props) {
+export function RoleStep({ accountId, email }: { accountId: string; email: string }) {
   const { t } = useTranslation('auth');
   const language = useLanguage();
   const { control, handleSubmit, formState } = useForm({
@@ -47,18 +41,7 @@ export function RoleStep({ accountId, email, children }: Props) {
       failure={creating.failure}
       action={{ label: t('profile.start'), loading: creating.isPending, onPress: submit }}
     >
-      <FormField
-        control={control}
-        name="displayName"
-        label={t('profile.name')}
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-      />
       <View className="gap-1.5">
-        <Text aria-live="polite" variant="small" medium color={fieldState.error ? 'danger' : 'slate'}>
-          {fieldState.error?.message ?? t('profile.role')}
-        </Text>
         <View role="radiogroup" aria-label={t('profile.role')} className="gap-3">
           {ROLES.map((role) => (
             <RoleCard
@@ -69,8 +52,14 @@ export function RoleStep({ accountId, email, children }: Props) {
             />
           ))}
         </View>
+        {fieldState.error && (
+          <Text role="alert" aria-live="polite" variant="small" color="danger">
+            {fieldState.error.message}
+          </Text>
+        )}
       </View>
-      {children}
+      <NameField control={control} name="displayName" onSubmitEditing={() => submit()} />
+      <VerifiedEmail email={email} />
     </SignInStep>
   );
 }

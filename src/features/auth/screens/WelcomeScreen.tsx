@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
+import { ResumeDraftPrompt } from '@/features/assessment/components/ResumeDraftPrompt';
 import { useLanguage } from '@/lib/i18n/language';
 import type { ScreenProps } from '@/lib/routes';
 import { changeSettings, useSettings } from '@/lib/settings';
@@ -21,6 +22,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const isFocused = useIsFocused();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  const column = `w-full max-w-column self-center ${isRoomy ? 'px-8' : 'px-5'}`;
+  const isSigningIn = useSettings(({ signingIn }) => signingIn !== null);
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
 
   useEffect(() => {
@@ -33,27 +36,40 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
       {isFocused && <StatusBar style="light" />}
+      {isFocused && !isSigningIn && <ResumeDraftPrompt />}
       <View className="absolute -end-28 -top-28 h-80 w-80 rounded-full bg-white/5" />
-      <ScrollView contentContainerClassName="w-full max-w-column grow gap-4 self-center px-8 pt-3">
-        <Button
-          compact
-          plain
-          icon="globe-outline"
-          className="-me-4 self-end"
-          label={t('languageName', { lng: otherLanguage })}
-          onPress={() => changeSettings({ language: otherLanguage })}
-        />
-        <View className={`grow gap-2 ${isRoomy ? 'pt-6' : ''}`}>
-          <Text variant={otherLanguage === 'ar' ? 'label' : 'title'} color="onBrand">
-            {t('appName')}
-          </Text>
-          <Text role="heading" variant={isRoomy ? 'display' : 'hero'} color="white">
-            {t('headline')}
-          </Text>
+      <ScrollView contentContainerClassName={`${column} grow gap-4 pt-3`}>
+        <View className="flex-row items-center gap-3">
+          <View accessible className="flex-1 flex-row items-center gap-2.5">
+            <Text variant="title" color="white">
+              {t('appName', { lng: 'ar' })}
+            </Text>
+            {otherLanguage === 'ar' && (
+              <Text variant="label" color="onBrand">
+                {t('appName')}
+              </Text>
+            )}
+          </View>
+          <Button
+            compact
+            plain
+            icon="globe-outline"
+            className="-me-4"
+            label={t('languageName', { lng: otherLanguage })}
+            onPress={() => changeSettings({ language: otherLanguage })}
+          />
         </View>
-        <View className={isRoomy ? 'gap-6 pb-6' : 'gap-3'}>
+        <Text
+          role="heading"
+          variant={isRoomy ? 'display' : 'hero'}
+          color="white"
+          className={isRoomy ? 'grow pt-14' : 'grow pt-4'}
+        >
+          {t('headline')}
+        </Text>
+        <View className={isRoomy ? 'gap-6 pb-6' : 'gap-4 pb-2'}>
           {BENEFITS.map((benefit) => (
-            <View key={benefit} accessible className="flex-row gap-4">
+            <View key={benefit} accessible className="flex-row gap-3">
               <View className="w-1 rounded-full bg-white/30" />
               <View className="flex-1">
                 <Text variant={isRoomy ? 'heading' : 'body'} medium color="white">
@@ -67,7 +83,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           ))}
         </View>
       </ScrollView>
-      <View className="w-full max-w-column gap-2 self-center px-8 py-4">
+      <View className={`${column} gap-3 py-4`}>
         {server ? (
           <Button tone="white" label={t('continueWithEmail')} onPress={() => navigation.navigate('SignIn')} />
         ) : (

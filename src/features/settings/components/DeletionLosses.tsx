@@ -15,11 +15,11 @@ export function DeletionLosses({ role, counts: { students, sessions, comments } 
   const isWhole = useSyncStatus((status) => status.hasPulled);
   const tile = (kind: 'students' | 'sessions' | 'links' | 'comments', count: number) => (
     <View accessible className="flex-1 rounded-card bg-dangerTint px-4 py-3">
+      <Text variant="label" color="danger">
+        {t(`deletion.lost.${kind}`)}
+      </Text>
       <Text variant="hero" color="danger" testID={`lost-${kind}`}>
         {count}
-      </Text>
-      <Text variant="small" medium color="danger">
-        {t(`deletion.lost.${kind}`)}
       </Text>
     </View>
   );

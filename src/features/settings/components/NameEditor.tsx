@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FormField } from '@/components/FormField';
 import { useLocalWrite } from '@/components/useLocalWrite';
+import { NameField } from '@/features/auth/components/NameField';
 import { nameForm } from '@/features/auth/services/signInForms';
 import { updateProfile } from '@/sync/writes';
 
 export function NameEditor({ name, onDone }: { name: string; onDone: () => void }) {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation();
   const update = useLocalWrite(updateProfile);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(nameForm),
@@ -19,16 +19,7 @@ export function NameEditor({ name, onDone }: { name: string; onDone: () => void 
   const save = handleSubmit((values) => update.mutate(values, { onSuccess: onDone }));
   return (
     <Card className="gap-3">
-      <FormField
-        control={control}
-        name="displayName"
-        label={t('profile.name')}
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-        onSubmitEditing={() => save()}
-      />
+      <NameField control={control} name="displayName" autoFocus onSubmitEditing={() => save()} />
       <View className="flex-row gap-3">
         <Button compact tone="neutral" className="flex-1" label={t('cancel')} onPress={onDone} />
         <Button compact className="flex-1" label={t('save')} onPress={save} />

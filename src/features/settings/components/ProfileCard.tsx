@@ -39,7 +39,12 @@ export function ProfileCard() {
               </Text>
             )}
           </View>
-          <IconButton icon="pencil" tone="solid" label={t('editName')} onPress={() => setEditing(true)} />
+          <IconButton
+            icon="create-outline"
+            tone="solid"
+            label={t('editName')}
+            onPress={() => setEditing(true)}
+          />
         </>
       )}
     </View>
