@@ -1,3 +1,5 @@
+import { createAccount } from '../../dev/logins';
+import { loadSampleClass } from '../../dev/sample-data';
 import { button, expect, field } from './app';
 
 export const studentRow = (page, name) =>
@@ -34,4 +36,13 @@ export const assessFromRoster = (page, t, name) =>
 export async function openSession(page, index = 0) {
   await sessionRows(page).nth(index).tap();
   await expect(page.getByTestId('session-detail')).toBeVisible();
+}
+
+export const answer = (page, choice) => button(page.getByTestId('dialog'), choice).tap();
+
+/** A teacher on the server, with a class in the language of the run. */
+export async function sampleTeacher(locale, size) {
+  const language = locale.slice(0, 2);
+  const teacher = await createAccount({ role: 'teacher', language });
+  return { teacher, ...(await loadSampleClass(teacher.id, { ...size, language })) };
 }
