@@ -38,8 +38,6 @@ export async function openSession(page, index = 0) {
   await expect(page.getByTestId('session-detail')).toBeVisible();
 }
 
-export const answer = (page, choice) => button(page.getByTestId('dialog'), choice).tap();
-
 /** A teacher on the server, with a class in the language of the run. */
 export async function sampleTeacher(locale, size) {
   const language = locale.slice(0, 2);

@@ -13,7 +13,7 @@ export function Conversation({ sessionId }: { sessionId: string }) {
       onLayout={showNewest}
       onContentSizeChange={showNewest}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="px-gutter pb-4"
+      contentContainerClassName="grow p-gutter"
     >
       <CommentThread sessionId={sessionId} />
     </ScrollView>

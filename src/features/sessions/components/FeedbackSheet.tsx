@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
-import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { useLocalWrite } from '@/components/useLocalWrite';
 import { confirmDiscardTyped, useUnsavedGuard } from '@/components/useUnsavedGuard';
 import { LIMITS } from '@/domain/limits';
+import { PanelTitle } from '@/features/assessment/components/PanelTitle';
 import type { Session } from '@/lib/database/schema';
 import { limitedText } from '@/lib/textRules';
 import { editFeedback } from '@/sync/writes';
@@ -16,7 +16,7 @@ import { editFeedback } from '@/sync/writes';
 const resolver = yupResolver(yup.object({ feedback: limitedText(LIMITS.feedback) }));
 
 export function FeedbackSheet({ session, onClose }: { session: Session; onClose: () => void }) {
-  const { t } = useTranslation('sessions');
+  const { t } = useTranslation('assessment');
   const { control, formState, handleSubmit } = useForm({
     resolver,
     mode: 'onChange',
@@ -36,12 +36,12 @@ export function FeedbackSheet({ session, onClose }: { session: Session; onClose:
   }
 
   return (
-    <Sheet label={t('feedback.edit')} onClose={close}>
-      <Section label={t('feedback.audience')} title={t('feedback.field')} />
+    <Sheet label={t('feedback.title')} onClose={close}>
+      <PanelTitle title={t('feedback.title')} onClose={close} />
       <FormField
         control={control}
         name="feedback"
-        label={t('feedback.field')}
+        label={t('feedback.title')}
         hideLabel
         placeholder={t('feedback.placeholder')}
         multiline

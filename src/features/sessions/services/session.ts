@@ -1,8 +1,9 @@
 import { and, eq } from 'drizzle-orm';
+import { rangeOf } from '@/features/assessment/services/sessionRange';
 import type { Database } from '@/lib/database/localStore';
 import { comments, marks, sessions, students } from '@/lib/database/schema';
+import { isWord } from '@/quran/ayahs';
 import { failureOf, syncStateOf } from '@/sync/unsentWork';
-import { rangeOf } from './sessionRange';
 
 export type SessionRecord = NonNullable<Awaited<ReturnType<typeof readSession>>>;
 
@@ -35,7 +36,7 @@ export async function readSession(db: Database, sessionId: string) {
     ...session,
     ...rest,
     range: rangeOf(session),
-    marks: await listMarks(db, sessionId),
+    marks: (await listMarks(db, sessionId)).filter(isWord),
     positionIfDeleted: position.setBy === sessionId ? session.positionBefore : null,
   };
 }

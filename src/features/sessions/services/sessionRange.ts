@@ -1,9 +1,1 @@
-import type { Session } from '@/lib/database/schema';
-import type { AyahRange } from '@/quran/types';
-
-export const rangeOf = (
-  session: Pick<Session, 'startSurah' | 'startAyah' | 'endSurah' | 'endAyah'>,
-): AyahRange => ({
-  start: { surah: session.startSurah, ayah: session.startAyah },
-  end: { surah: session.endSurah, ayah: session.endAyah },
-});
+export { rangeOf } from '@/features/assessment/services/sessionRange';

@@ -15,7 +15,7 @@ export function CardList<Item extends { id: string }>(props: FlashListProps<Item
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: sizes.gutter }}
+      contentContainerStyle={{ padding: sizes.gutter, paddingTop: 8 }}
       {...props}
     />
   );

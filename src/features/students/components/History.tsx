@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
 import type { Role } from '@/domain/kinds';
+import { useResumeDraft } from '@/features/assessment/hooks/useResumeDraft';
 import { useFormat } from '@/lib/i18n/format';
 import { useToday } from '@/lib/useToday';
 import { useHistory } from '../hooks/useHistory';
@@ -22,6 +23,7 @@ function Shortcuts({ student, reader, onInvite }: Props) {
   const { t } = useTranslation(['students', 'comments']);
   const format = useFormat();
   const navigation = useNavigation();
+  const resume = useResumeDraft();
   const { id: studentId, draftUpdatedAt, unreadSessionId } = student;
   const needsParent = reader === 'teacher' && student.parentCount === 0;
   if (draftUpdatedAt === null && unreadSessionId === null && !needsParent) return null;
@@ -34,7 +36,7 @@ function Shortcuts({ student, reader, onInvite }: Props) {
           tone="warning"
           label={t('history.resume')}
           hint={format.dayAndTime(draftUpdatedAt)}
-          onPress={() => navigation.navigate('SessionSetup', { studentId })}
+          onPress={() => resume(studentId)}
         />
       )}
       {unreadSessionId !== null && (

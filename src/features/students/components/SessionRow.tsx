@@ -7,10 +7,10 @@ import { IconDisc } from '@/components/Icon';
 import { ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { rangeOf } from '@/features/assessment/services/sessionRange';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
 import { SyncBadge } from '@/features/connection/components/SyncBadge';
 import { SyncState } from '@/features/connection/components/SyncState';
-import { rangeOf } from '@/features/sessions/services/sessionRange';
 import { useFormat } from '@/lib/i18n/format';
 import type { HistoryEntry } from '../services/history';
 

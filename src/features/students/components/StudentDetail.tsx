@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { TopBar } from '@/components/TopBar';
 import { useUnsavedGuard } from '@/components/useUnsavedGuard';
 import type { Role } from '@/domain/kinds';
+import { SurahPickerSheet } from '@/features/assessment/components/SurahPickerSheet';
 import { OfflineBanner } from '@/features/connection/components/OfflineBanner';
 import { SyncState } from '@/features/connection/components/SyncState';
 import { ParentLinks, type ParentLinksHandle } from '@/features/parents/components/ParentLinks';
@@ -68,6 +69,25 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
       />
     );
 
+  const sheets = {
+    menu: (
+      <StudentMenu
+        name={student.name}
+        onInvite={invite}
+        onEdit={() => setTab('profile')}
+        onDelete={onDelete}
+        onClose={closeSheet}
+      />
+    ),
+    surah: (
+      <SurahPickerSheet
+        selected={form.position.typed.surah}
+        onPick={(surah) => form.position.change({ surah })}
+        onClose={closeSheet}
+      />
+    ),
+  };
+
   return (
     <Screen
       testID="student-detail"
@@ -87,17 +107,7 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
         </>
       }
       footer={isTeacher && actions}
-      overlay={
-        sheet === 'menu' && (
-          <StudentMenu
-            name={student.name}
-            onInvite={invite}
-            onEdit={() => setTab('profile')}
-            onDelete={onDelete}
-            onClose={closeSheet}
-          />
-        )
-      }
+      overlay={sheet && sheets[sheet]}
     >
       <TabBar
         label={t('tabs.label')}
@@ -106,7 +116,7 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
         onChange={setTab}
       />
       {student.failure && (
-        <View className="px-gutter pb-3">
+        <View className="px-gutter pt-2">
           <SyncState recordId={student.id} state={student.state} failure={student.failure} />
         </View>
       )}
@@ -121,7 +131,7 @@ export function StudentDetail({ student, reader, onDelete }: Props) {
           {isTeacher ? (
             <>
               <ParentLinks ref={parentLinks} studentId={student.id} />
-              <ProfileForm control={form.control} />
+              <ProfileForm form={form} onChooseSurah={() => setSheet('surah')} />
               <Button icon="trash-outline" tone="danger" label={t('remove.action')} onPress={onDelete} />
             </>
           ) : (

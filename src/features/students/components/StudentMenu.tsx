@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
+import { PanelTitle } from '@/features/assessment/components/PanelTitle';
 
 interface Props {
   name: string;
@@ -19,11 +19,10 @@ export function StudentMenu({ name, onInvite, onEdit, onDelete, onClose }: Props
   };
   return (
     <Sheet label={t('more')} onClose={onClose}>
-      <Section title={name}>
-        <Button icon="person-add-outline" tone="brand" label={t('inviteParent')} onPress={choose(onInvite)} />
-        <Button icon="create-outline" tone="brand" label={t('editProfile')} onPress={choose(onEdit)} />
-        <Button icon="trash-outline" tone="danger" label={t('remove.action')} onPress={choose(onDelete)} />
-      </Section>
+      <PanelTitle title={name} onClose={onClose} />
+      <Button icon="person-add-outline" tone="brand" label={t('inviteParent')} onPress={choose(onInvite)} />
+      <Button icon="create-outline" tone="brand" label={t('editProfile')} onPress={choose(onEdit)} />
+      <Button icon="trash-outline" tone="danger" label={t('remove.action')} onPress={choose(onDelete)} />
     </Sheet>
   );
 }

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useLocalStore } from '@/lib/localData';
-import { readHistoryPage, type HistoryCursor } from '../services/history';
+import { readHistoryPage, type HistoryCursor, type HistoryEntry } from '../services/history';
 
-const keyOf = (studentId: string) => ['history', studentId];
+const keyOf = (studentId: string) => ['historyPages', studentId];
+const joinPages = ({ pages }: { pages: { entries: HistoryEntry[] }[] }) =>
+  pages.flatMap((page) => page.entries);
 
 export function useHistory(studentId: string) {
   const store = useLocalStore();
@@ -16,15 +18,17 @@ export function useHistory(studentId: string) {
     queryFn: ({ pageParam }) => store.read((db) => readHistoryPage(db, studentId, pageParam)),
     initialPageParam: null as HistoryCursor,
     getNextPageParam: (page) => page.next,
-    select: ({ pages }) => pages.flatMap((page) => page.entries),
+    select: joinPages,
     subscribed: useIsFocused(),
   });
 
-  async function readMore() {
-    // A refresh under way would swallow the request, and cancelling it would leave stale rows.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
+  // The list asks only once, and a pull can cancel the read, so the wish is kept until rows come.
+  const [rowsSeen, setRowsSeen] = useState<number>();
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const needsPage = rowsSeen === data?.length && hasNextPage && !isFetching && !isError;
+  useEffect(() => {
+    if (needsPage) void fetchNextPage();
+  }, [needsPage, fetchNextPage]);
 
-  return { query, readMore: query.hasNextPage ? readMore : undefined };
+  return { query, readMore: () => setRowsSeen(data?.length) };
 }

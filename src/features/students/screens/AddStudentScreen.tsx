@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { Notice } from '@/components/Notice';
-import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { useLocalWrite } from '@/components/useLocalWrite';
 import { confirmDiscardTyped } from '@/components/useUnsavedGuard';
 import { cleanText, searchKey } from '@/domain/typedText';
+import { PanelTitle } from '@/features/assessment/components/PanelTitle';
 import { isolated } from '@/lib/i18n/language';
 import type { ScreenProps } from '@/lib/routes';
 import { addStudent } from '@/sync/writes';
@@ -25,6 +25,7 @@ export function AddStudentScreen({ navigation }: ScreenProps<'AddStudent'>) {
   const typedKey = searchKey(typed);
   const isTaken = useRoster().data?.some(({ nameKey }) => nameKey === typedKey);
   const [lastAdded, setLastAdded] = useState<string | null>(null);
+  const [isAddingSeveral, setAddingSeveral] = useState(false);
   const add = useLocalWrite(addStudent);
   // A second tap can come before the first has rendered anything.
   const isSaving = useRef(false);
@@ -48,8 +49,9 @@ export function AddStudentScreen({ navigation }: ScreenProps<'AddStudent'>) {
 
   const saveAndContinue = () =>
     submit((name) => {
-      // Emptied before the write, or it would swallow the first letters of the next name.
+      setAddingSeveral(true);
       setFocus('name');
+      // Emptied before the write, or it would swallow the first letters of the next name.
       reset({ name: '' }, { keepFieldsRef: true });
       isSaving.current = false;
       add.mutate(name, {
@@ -64,7 +66,7 @@ export function AddStudentScreen({ navigation }: ScreenProps<'AddStudent'>) {
 
   return (
     <Sheet label={t('add')} onClose={close}>
-      <Section title={t('add')} />
+      <PanelTitle title={t('add')} onClose={close} />
       {lastAdded !== null && (
         <Notice
           tone="success"
@@ -82,11 +84,11 @@ export function AddStudentScreen({ navigation }: ScreenProps<'AddStudent'>) {
         autoComplete="off"
         autoCorrect={false}
         submitBehavior="submit"
-        enterKeyHint={lastAdded === null ? 'done' : 'next'}
-        onSubmitEditing={lastAdded === null ? saveAndOpen : saveAndContinue}
+        enterKeyHint={isAddingSeveral ? 'next' : 'done'}
+        onSubmitEditing={isAddingSeveral ? saveAndContinue : saveAndOpen}
       />
       <Button label={t('addAnother')} tone="brand" disabled={typed === ''} onPress={saveAndContinue} />
-      {lastAdded !== null && typed === '' ? (
+      {isAddingSeveral && typed === '' ? (
         <Button label={t('done')} onPress={close} />
       ) : (
         <Button label={t('save')} onPress={saveAndOpen} />

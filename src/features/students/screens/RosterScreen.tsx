@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { ResumeDraftPrompt } from '@/features/assessment/components/ResumeDraftPrompt';
 import { OfflineBanner } from '@/features/connection/components/OfflineBanner';
 import { SyncStatusButton } from '@/features/connection/components/SyncStatusButton';
 import { useLanguage } from '@/lib/i18n/language';
@@ -33,6 +34,7 @@ export function RosterScreen() {
   const add = () => navigation.navigate('AddStudent');
   return (
     <Screen testID="roster" scroll={false} header={<Masthead />}>
+      <ResumeDraftPrompt />
       <Loaded query={query}>
         {(roster) =>
           roster.length > 0 ? <Roster roster={roster} onAdd={add} /> : <NoStudents onAdd={add} />

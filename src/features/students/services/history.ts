@@ -1,4 +1,5 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { RANGE_COLUMNS } from '@/features/assessment/services/sessionRange';
 import type { Database } from '@/lib/database/localStore';
 import { comments, sessions, type Session } from '@/lib/database/schema';
 import { failureOf, syncStateOf } from '@/sync/unsentWork';
@@ -13,10 +14,11 @@ export async function readHistoryPage(db: Database, studentId: string, after: Hi
   const older = after
     ? sql`(${sessions.createdAt}, ${sessions.id}) < (${after.createdAt}, ${after.id})`
     : undefined;
-  const { id, type, startSurah, startAyah, endSurah, endAyah, score, createdAt, unread } = sessions;
+  const { id, type, score, createdAt, unread } = sessions;
   const entries = await db
     .select({
-      ...{ id, type, startSurah, startAyah, endSurah, endAyah, score, createdAt, unread },
+      ...{ id, type, score, createdAt, unread },
+      ...RANGE_COLUMNS,
       unreadComments: db.$count(comments, and(eq(comments.sessionId, id), eq(comments.unread, true))),
       state: syncStateOf(id),
       failure: failureOf(id),

@@ -2,26 +2,19 @@ import { t } from 'i18next';
 import * as yup from 'yup';
 import { LIMITS } from '@/domain/limits';
 import { compactText, parseWholeNumber } from '@/domain/typedText';
+import { asTyped, ayahMessage, ayahOf, type TypedAyah } from '@/features/assessment/services/setupForm';
 import type { Student } from '@/lib/database/schema';
 import { limitedText } from '@/lib/textRules';
-import { isAyah } from '@/quran/ayahs';
-import { surahOf } from '@/quran/surahs';
-import type { AyahRef } from '@/quran/types';
 import type { StudentDetails } from '@/sync/writes';
 
 const FIRST_BIRTH_YEAR = 1900;
 
 // The position is one form value, so that a pull cannot pair its surah with an ayah typed for another.
-export const joinPosition = (surah: number, typedAyah: string) => `${surah}:${typedAyah}`;
+export const joinPosition = ({ surah, ayah }: TypedAyah) => `${surah}:${ayah}`;
 
-export function splitPosition(position: string) {
+export function splitPosition(position: string): TypedAyah {
   const [surah, ...typed] = position.split(':');
-  return { surah: Number(surah), typedAyah: typed.join(':') };
-}
-
-function parsePosition(position: string): AyahRef {
-  const { surah, typedAyah } = splitPosition(position);
-  return { surah, ayah: parseWholeNumber(typedAyah) ?? NaN };
+  return { surah: Number(surah), ayah: typed.join(':') };
 }
 
 export const profileSchema = yup.object({
@@ -43,10 +36,8 @@ export const profileSchema = yup.object({
     .defined()
     .transform(compactText)
     .test('ayah', (text, context) => {
-      const position = parsePosition(text);
-      if (isAyah(position)) return true;
-      const last = surahOf(position.surah).ayahCount;
-      return context.createError({ message: t('students:profile.positionInvalid', { last }) });
+      const message = ayahMessage(splitPosition(text));
+      return !message || context.createError({ message });
     }),
 });
 
@@ -57,7 +48,7 @@ export const profileValuesOf = (student: Student): ProfileValues => ({
   birthYear: String(student.birthYear ?? ''),
   halaqa: student.halaqa ?? '',
   notes: student.notes ?? '',
-  position: joinPosition(student.position.surah, String(student.position.ayah)),
+  position: joinPosition(asTyped(student.position)),
 });
 
 /** Only what the teacher changed, so that another device's edits to the other fields stand. */
@@ -69,5 +60,5 @@ export const changedDetails = (
   ...(changed.birthYear && { birthYear: parseWholeNumber(values.birthYear) }),
   ...(changed.halaqa && { halaqa: values.halaqa || null }),
   ...(changed.notes && { notes: values.notes || null }),
-  ...(changed.position && { position: parsePosition(values.position) }),
+  ...(changed.position && { position: ayahOf(splitPosition(values.position)) }),
 });

@@ -29,7 +29,7 @@ export const students = {
     history: {
       empty: 'No sessions yet',
       emptyHint: {
-        teacher: 'Start a new assessment, and it will be kept here.',
+        teacher: 'Each saved assessment is kept here.',
         parent: 'Each evaluation appears here once the teacher saves it.',
       },
       resume: 'Resume draft',
@@ -44,8 +44,8 @@ export const students = {
       halaqa: 'Halaqa',
       notes: 'Notes',
       notesHint: 'Linked parents can read these notes.',
-      position: 'Memorized up to',
-      positionInvalid: 'Enter an ayah from 1 to {{last}}',
+      position: 'Current position',
+      reached: 'Up to',
       teacher: 'Teacher',
       teacherNotes: 'Teacher’s notes',
       saved: 'Profile saved',
@@ -107,10 +107,10 @@ export const students = {
       halaqa: 'الحلقة',
       notes: 'ملاحظات',
       notesHint: 'يطّلع أولياء أمر الطالب على هذه الملاحظات.',
-      position: 'بلغ في الحفظ',
-      positionInvalid: 'اكتب رقم آية من 1 إلى {{last}}',
+      position: 'موضع الحفظ',
+      reached: 'بلغ',
       teacher: 'المعلّم',
-      teacherNotes: 'ملاحظات المعلّم',
+      teacherNotes: 'ملاحظات عن الطالب',
       saved: 'حُفظت البيانات',
     },
     remove: {
