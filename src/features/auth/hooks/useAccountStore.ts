@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { LocalStore } from '@/lib/database/localStore';
+import { useSettings } from '@/lib/settings';
 import { eraseLeftFiles, holdAccountFile } from '../services/accountFiles';
 
 /** Keeps an account's database open while mounted, having first erased those of accounts that left. */
@@ -13,5 +14,12 @@ export function useAccountStore(accountId: string | null) {
     file.opened.then(setStore, () => setFailed(true));
     return () => void file.release();
   }, [accountId, failed]);
-  return { store, failed, retry: () => setFailed(false) };
+
+  async function retry() {
+    // The tab that held the database may have changed accounts since.
+    await useSettings.persist.rehydrate();
+    setFailed(false);
+  }
+
+  return { store, failed, retry };
 }

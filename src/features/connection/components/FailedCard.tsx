@@ -13,7 +13,13 @@ import { Refusal } from './Refusal';
 function writtenIn(change: Change): string | null | undefined {
   switch (change.kind) {
     case 'saveSession':
-      return [change.session.feedback, change.session.sessionNote].filter(Boolean).join('\n');
+      return [change.session.feedback, change.session.sessionNote, ...change.marks.map(({ note }) => note)]
+        .filter(Boolean)
+        .join('\n');
+    case 'editFeedback':
+      return change.edit.values.feedback;
+    case 'editStudent':
+      return change.edit.values.notes;
     case 'addComment':
       return change.comment.body;
     default:

@@ -2,7 +2,7 @@ export const sync = {
   en: {
     offline: 'Offline — changes will sync',
     savedOffline: 'Saved on device, will sync',
-    refused: 'A change could not be synced. The home screen says why.',
+    refused: 'A change could not be synced',
     lapsed: 'Sign in again to sync. Your work is safe on this device.',
     signInAgain: 'Sign in',
     firstPull: 'Bringing in earlier sessions',
@@ -44,7 +44,7 @@ export const sync = {
   ar: {
     offline: 'لا يوجد اتصال — ستتم مزامنة التغييرات',
     savedOffline: 'حُفظ على الجهاز، وستتم مزامنته',
-    refused: 'تعذّرت مزامنة تغيير. تجد السبب في الشاشة الرئيسية.',
+    refused: 'تعذّرت مزامنة أحد التغييرات',
     lapsed: 'ادخل من جديد لتتم المزامنة. عملك محفوظ على هذا الجهاز.',
     signInAgain: 'دخول',
     firstPull: 'جارٍ جلب الجلسات السابقة',
