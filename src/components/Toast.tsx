@@ -28,7 +28,7 @@ export function ToastHost() {
   return (
     <View
       className="absolute w-full items-center px-gutter"
-      style={{ top: insets.top + 72, pointerEvents: 'none' }}
+      style={{ top: insets.top + 104, pointerEvents: 'none' }}
     >
       <View
         role="status"
