@@ -5,6 +5,7 @@ import { assessmentOf, endingAt } from '../../dev/sync/fixtures';
 import { answering, DAY_MS, noNetwork, Phone, syncInTurn, workingNetwork } from '../../dev/sync/phone';
 import { discardFailed, failureOf, listFailedWork, retryFailed, syncStateOf } from './unsentWork';
 import {
+  addComment,
   addStudent,
   deleteSession,
   deleteStudent,
@@ -129,6 +130,16 @@ test('a refused session is marked failed, blocks nothing, and leaves no trace on
   for (const table of [students, sessions, marks, outbox]) {
     expect(await first.rows(table)).toEqual(await fresh.rows(table));
   }
+});
+
+test('discarding a failed session does not silently take the comment written under it', async () => {
+  const phone = await Phone.signedIn('teacher');
+  const tooLong = assessmentOf(await phone.does(addStudent, 'أحمد'), { feedback: 'x'.repeat(2001) });
+  await phone.does(saveSession, tooLong);
+  const commentId = await phone.does(addComment, tooLong.id, 'أحسنت');
+  await syncInTurn(phone);
+  await phone.does(discardFailed, tooLong.id);
+  expect(await phone.store.read(listFailedWork)).toMatchObject([{ recordId: commentId }]);
 });
 
 test('retrying a session that the row rules refused also sends the feedback written since', async () => {

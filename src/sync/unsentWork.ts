@@ -1,5 +1,5 @@
 // What screens show and do about work that the server does not have yet.
-import { and, countDistinct, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Change, FailureReason } from '@/lib/database/changes';
 import type { Database, LocalStore } from '@/lib/database/localStore';
@@ -74,7 +74,9 @@ export const discardFailed = (store: LocalStore, recordId: string) =>
     await dropEntries(db, entries);
     await pullAgain(db, studentId);
     if (!isCreation(change)) return;
-    await db.delete(outbox).where(or(eq(outbox.recordId, recordId), eq(outbox.sessionId, recordId)));
+    // Other records under this one stay as failed work, each for the user to give up.
+    const isItsErrand = and(eq(outbox.sessionId, recordId), isNull(outbox.recordId));
+    await db.delete(outbox).where(or(eq(outbox.recordId, recordId), isItsErrand));
     if (change.kind === 'addStudent') await db.delete(students).where(eq(students.id, recordId));
     if (change.kind === 'addComment') await db.delete(comments).where(eq(comments.id, recordId));
     if (change.kind === 'saveSession') {

@@ -27,7 +27,8 @@ const guarded =
   (send: typeof fetch): typeof fetch =>
   async (input, init) => {
     const abandon = new AbortController();
-    const timer = setTimeout(() => abandon.abort(), TIMEOUT_MS);
+    // After the call's own deadline, or a stalled server would be reported as no connection.
+    const timer = setTimeout(() => abandon.abort(), TIMEOUT_MS + 500);
     const response = await send(input, { ...init, signal: abandon.signal }).finally(() =>
       clearTimeout(timer),
     );
