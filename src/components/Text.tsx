@@ -13,19 +13,22 @@ interface Props extends TextProps {
 
 export const MAX_FONT_SCALE = 1.5;
 
-function typography(variant: Variant, arabic: boolean, medium: boolean): TextStyle {
+function typography(variant: Variant, arabic: boolean, medium: boolean, clips: boolean): TextStyle {
   const { size, font } = textStyles[variant];
   const isLabel = variant === 'label';
   const isLarge = size >= textStyles.hero.size;
   const fontFamily = fonts[medium || (arabic && isLabel) ? 'medium' : font];
+  const tallLine = isLarge ? 1.45 : 1.6;
+  const tightLine = isLarge ? 1.2 : 1.4;
   if (arabic) {
     const fontSize = Math.max(size, textStyles.small.size);
-    return { fontFamily, fontSize, lineHeight: Math.round(fontSize * (isLarge ? 1.45 : 1.6)) };
+    return { fontFamily, fontSize, lineHeight: Math.round(fontSize * tallLine) };
   }
   return {
     fontFamily,
     fontSize: size,
-    lineHeight: Math.round(size * (isLarge ? 1.2 : 1.4)),
+    // A tight line that clips would cut the dots off an Arabic name.
+    lineHeight: Math.round(size * (clips ? tallLine : tightLine)),
     ...(isLarge && { letterSpacing: -size / 40 }),
     ...(isLabel && { letterSpacing: 1.4, textTransform: 'uppercase' }),
   };
@@ -45,7 +48,11 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[typography(variant, arabic, medium), { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography(variant, arabic, medium, !!props.numberOfLines),
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
     />
   );
 }

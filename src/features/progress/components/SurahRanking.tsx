@@ -50,7 +50,7 @@ export function SurahRanking({ kind, studentId, records }: Props) {
       <Touchable
         key={surah}
         testID={`${kind}-surah`}
-        aria-label={[name, rate, t('sessionType.review')].join(', ')}
+        namedByContent
         onPress={() => navigation.navigate('SessionSetup', { studentId, type: 'review', range })}
         className={`${CARD_CLASSES} ${layout}`}
       >
