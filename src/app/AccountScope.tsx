@@ -1,24 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Failure } from '@/components/Failure';
 import { AccountWatch } from '@/features/auth/components/AccountWatch';
 import { useAccountStore } from '@/features/auth/hooks/useAccountStore';
-import { eraseKeptIfDeleted } from '@/features/auth/services/deviceAccount';
+import { useSameServer } from '@/features/auth/hooks/useSameServer';
 import { LocalDataProvider } from '@/lib/localData';
-import { changeSettings, useSettings } from '@/lib/settings';
+import { useSettings } from '@/lib/settings';
 import { server } from '@/lib/supabase/server';
 import { SyncProvider } from '@/sync/SyncProvider';
 
 /** Opens and syncs the signed-in account's database. Everything below starts afresh when the account changes. */
 export function AccountScope({ children }: { children: ReactNode }) {
   const accountId = useSettings(({ account }) => account?.id ?? null);
-
-  useEffect(() => {
-    if (server) void eraseKeptIfDeleted();
-    // Nobody is signed in without a server. The database stays for the account's next sign-in.
-    else changeSettings({ account: null });
-  }, []);
-
-  if (accountId && !server) return null;
+  if (!useSameServer()) return null;
   return (
     <OpenAccount key={accountId} accountId={accountId}>
       {children}

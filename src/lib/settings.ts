@@ -19,6 +19,8 @@ const schema = yup.object({
   tajweedColors: yup.boolean().default(true),
   scrollSpeed: oneToFive.default(2),
   askedForNotifications: yup.boolean().default(false),
+  /** The server that the accounts below belong to. */
+  serverUrl: yup.string().nullable().default(null),
   /** Who is signed in, known without asking the server so that the app opens offline. */
   account: yup
     .object({ id: yup.string().required(), role: yup.string().oneOf(ROLES).required(), email: yup.string() })

@@ -143,3 +143,15 @@ test('an erasing that was cut short is finished at the next launch', async () =>
   expect([hasFile(accountId), hasFile(alreadyErased)]).toEqual([false, false]);
   expect(useSettings.getState().accountsToErase).toEqual([]);
 });
+
+test('a server that never knew the account does not get its work erased', async () => {
+  const { accountId } = await renderApp({ fill: (store) => addStudent(store, 'Sample Student A') });
+  await screen.findByText('Sample Student A');
+  const settings = { ...useSettings.getState(), serverUrl: 'https://earlier.invalid' };
+  await screen.unmount();
+
+  answerWith({ account_is_deleted: () => [200, true] });
+  await renderApp({ role: null, settings });
+  await screen.findByText('Continue with email');
+  expect(hasFile(accountId)).toBe(true);
+});

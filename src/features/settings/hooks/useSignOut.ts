@@ -29,8 +29,7 @@ export function useSignOut() {
     });
   }
 
-  const { mutate, isPending } = useLocalWrite(async (store) => {
-    if (!accountId || !(await confirm(await store.read(countUnsentWork)))) return;
+  const leaving = useLocalWrite(async (store, id: string) => {
     // Neither a full disk nor a stalled server may keep someone signed in.
     await new Promise((goOn) => {
       const timer = setTimeout(goOn, LAST_SYNC_WAIT_MS);
@@ -40,8 +39,12 @@ export function useSignOut() {
         .then(goOn, goOn)
         .finally(() => clearTimeout(timer));
     });
-    await leaveAccount(store, accountId);
+    await leaveAccount(store, id);
   });
 
-  return { signOut: mutate, isSigningOut: isPending };
+  const asking = useLocalWrite(async (store) => {
+    if (accountId && (await confirm(await store.read(countUnsentWork)))) leaving.mutate(accountId);
+  });
+
+  return { signOut: asking.mutate, isSigningOut: leaving.isPending };
 }
