@@ -4,5 +4,5 @@
 /* A browser scrolls even a hidden overflow to show a focused field, which would displace a rising sheet. */
 [role='dialog'],
 [role='dialog'] > div {
-  overflow: clip;
+  overflow: clip !important;
 }
