@@ -93,7 +93,7 @@ export function SessionDetail({ session, onDelete }: { session: SessionRecord; o
           <Mushaf
             range={session.range}
             marks={marks}
-            initialWord={mark}
+            initialWord={mark && { ...mark, wordIndex: 0 }}
             selectedWord={mark}
             onWordPress={showMark}
           />

@@ -28,7 +28,7 @@ export function Summary({ session, canEdit, onMarkPress, onEditFeedback, onDelet
       <ResultHero
         range={session.range}
         score={session.score}
-        fact={{ label: t('mistakeCount'), value: String(marks.length) }}
+        fact={{ label: t('ayahCount'), value: String(session.ayahCount) }}
       />
       {feedback !== null && (
         <TeacherText label={t('feedback.title')} text={feedback} tone="brand">

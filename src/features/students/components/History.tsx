@@ -8,6 +8,7 @@ import { useResumeDraft } from '@/features/assessment/hooks/useResumeDraft';
 import { useFormat } from '@/lib/i18n/format';
 import { useToday } from '@/lib/useToday';
 import { useHistory } from '../hooks/useHistory';
+import type { HistoryEntry } from '../services/history';
 import type { StudentRecord } from '../services/student';
 import { CardList } from './CardList';
 import { SessionRow } from './SessionRow';
@@ -19,12 +20,16 @@ interface Props {
   onInvite: () => void;
 }
 
-function Shortcuts({ student, reader, onInvite }: Props) {
+const ROWS_IN_VIEW = 3;
+
+function Shortcuts({ student, reader, onInvite, sessions }: Props & { sessions: HistoryEntry[] }) {
   const { t } = useTranslation(['students', 'comments']);
   const format = useFormat();
   const navigation = useNavigation();
   const resume = useResumeDraft();
-  const { id: studentId, draftUpdatedAt, unreadSessionId } = student;
+  const { id: studentId, draftUpdatedAt } = student;
+const isUnreadInView = sessions.slice(0, ROWS_IN_VIEW).some(({ id }) => id === student.unreadSessionId);
+const unreadSessionId = isUnreadInView ? null : student.unreadSessionId;
   const needsParent = reader === 'teacher' && student.parentCount === 0;
   if (draftUpdatedAt === null && unreadSessionId === null && !needsParent) return null;
   return (
@@ -82,7 +87,7 @@ export function History(props: Props) {
           )}
           onEndReached={readMore}
           onEndReachedThreshold={1.5}
-          ListHeaderComponent={<Shortcuts {...props} />}
+          ListHeaderComponent={<Shortcuts {...props} sessions={sessions} />}
           ListEmptyComponent={
             <EmptyState
               icon="book-outline"

@@ -40,7 +40,8 @@ export function Roster({ roster, onAdd }: { roster: RosterEntry[]; onAdd: () => 
         }
         ListFooterComponent={RoomForAddButton}
       />
-      <View className="absolute bottom-gutter end-gutter rounded-full" style={raised}>
+      {/* The white ring parts it from the green buttons that scroll beneath. */}
+<View className="absolute bottom-3 end-3 rounded-full bg-white p-1" style={raised}>
         <IconButton icon="add" tone="solid" size={sizes.button} label={t('add')} onPress={onAdd} />
       </View>
     </>

@@ -17,6 +17,9 @@ import { wasHeardOn, type RosterEntry } from '../services/roster';
 // On anything narrower the name needs the avatar's room.
 const WIDTH_FOR_AVATAR = 350;
 
+// A Latin line would cut the dots from under an Arabic name.
+const NAME_LINE = { lineHeight: 26 };
+
 interface Props {
   student: RosterEntry;
   today: number;
@@ -44,11 +47,11 @@ export const StudentRow = memo(function StudentRow({ student, today }: Props) {
       <Touchable
         aria-label={spoken.filter(Boolean).join('. ')}
         onPress={() => navigation.navigate('StudentDetail', { studentId })}
-        className="flex-1 flex-row items-center gap-3 py-3.5 pe-3 ps-4"
+        className="flex-1 flex-row items-center gap-3 py-3 pe-3 ps-4"
       >
         {width / fontScale >= WIDTH_FOR_AVATAR && <Avatar name={name} />}
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2} style={NAME_LINE}>
             {name}
           </Text>
           <Text variant="small" color="muted">
@@ -69,7 +72,7 @@ export const StudentRow = memo(function StudentRow({ student, today }: Props) {
       </Touchable>
       <IconButton
         icon="book-outline"
-        tone="solid"
+        tone={heardToday && !hasDraft ? 'brand' : 'solid'}
         label={t(hasDraft ? 'resume' : 'assess', { name })}
         onPress={() => navigation.navigate('SessionSetup', { studentId })}
       />

@@ -2,14 +2,13 @@ export const sessions = {
   en: {
     title: 'Session',
     tabs: { label: 'Session details', summary: 'Summary', mushaf: 'Mushaf', comments: 'Comments' },
-    mistakeCount: 'Mistakes',
+    ayahCount: 'Ayahs',
     feedback: {
       title: 'Teacher’s feedback',
       edit: 'Edit feedback',
       add: 'Add feedback',
     },
     marks: {
-      title: 'Words to practise',
       none: 'Recited without a mistake',
       previous: 'Previous mistake',
       next: 'Next mistake',
@@ -27,14 +26,13 @@ export const sessions = {
   ar: {
     title: 'الجلسة',
     tabs: { label: 'تفاصيل الجلسة', summary: 'الملخّص', mushaf: 'المصحف', comments: 'التعليقات' },
-    mistakeCount: 'الأخطاء',
+    ayahCount: 'الآيات',
     feedback: {
       title: 'ملاحظات المعلّم',
       edit: 'تعديل الملاحظات',
       add: 'إضافة ملاحظات لوليّ الأمر',
     },
     marks: {
-      title: 'كلمات تحتاج إلى مراجعة',
       none: 'تسميع بلا أخطاء',
       previous: 'الخطأ السابق',
       next: 'الخطأ التالي',
