@@ -5,7 +5,16 @@ import { openAccount, syncNow } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
 import { answer, expectScore, finishAndSave, markWord, startAssessment } from './support/assessment';
 import { look } from './support/look';
-import { assessFromRoster, goBack, openSession, openSessionTab, openStudent, sampleTeacher, sessionRows, studentRow } from './support/students';
+import {
+  assessFromRoster,
+  goBack,
+  openSession,
+  openSessionTab,
+  openStudent,
+  sampleTeacher,
+  sessionRows,
+  studentRow,
+} from './support/students';
 
 const NOTE = '<i>قف</i> "here" 100% {{x}} 🌙';
 
@@ -13,7 +22,14 @@ test('a parent reads the feedback and finds each marked word in the mushaf', asy
   const { teacher, students } = await sampleTeacher(locale, { students: 1, sessionsPerStudent: 0 });
   const [{ id: student_id, name }] = students;
   const feedback = t('assessment:feedback.placeholder');
-  const alMulk = { start_surah: 67, start_ayah: 1, end_surah: 67, end_ayah: 31, ayah_count: 31, word_count: 333 };
+  const alMulk = {
+    start_surah: 67,
+    start_ayah: 1,
+    end_surah: 67,
+    end_ayah: 31,
+    ayah_count: 31,
+    word_count: 333,
+  };
   const result = { type: 'review', score: 97, grade: 'excellent', feedback, session_note: 'After Maghrib' };
   const marks = [
     { surah: 67, ayah: 31, word_index: 1, type: 'forgetting', note: NOTE },
@@ -60,11 +76,17 @@ test('a parent reads the feedback and finds each marked word in the mushaf', asy
   await expect(sessionRows(page).getByTestId('unread-badge')).toHaveCount(0);
 });
 
-test('a teacher edits the feedback, and deleting the session puts the position back on both phones', async ({ page, t, locale, anotherPhone }) => {
+test('a teacher edits the feedback, and deleting the session puts the position back on both phones', async ({
+  page,
+  t,
+  locale,
+  anotherPhone,
+}) => {
   const { teacher, students } = await sampleTeacher(locale, { students: 1, sessionsPerStudent: 2 });
   const [{ name, current_surah, current_ayah }] = students;
   const positionBefore = `${current_surah}:${current_ayah}`;
-  const serverFeedback = async () => (await teacher.client.from('sessions').select().throwOnError()).data.map(({ feedback }) => feedback);
+  const serverFeedback = async () =>
+    (await teacher.client.from('sessions').select().throwOnError()).data.map(({ feedback }) => feedback);
 
   await openAccount(page, t, teacher);
   await assessFromRoster(page, t, name);

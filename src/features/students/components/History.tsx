@@ -28,8 +28,8 @@ function Shortcuts({ student, reader, onInvite, sessions }: Props & { sessions: 
   const navigation = useNavigation();
   const resume = useResumeDraft();
   const { id: studentId, draftUpdatedAt } = student;
-const isUnreadInView = sessions.slice(0, ROWS_IN_VIEW).some(({ id }) => id === student.unreadSessionId);
-const unreadSessionId = isUnreadInView ? null : student.unreadSessionId;
+  const isUnreadInView = sessions.slice(0, ROWS_IN_VIEW).some(({ id }) => id === student.unreadSessionId);
+  const unreadSessionId = isUnreadInView ? null : student.unreadSessionId;
   const needsParent = reader === 'teacher' && student.parentCount === 0;
   if (draftUpdatedAt === null && unreadSessionId === null && !needsParent) return null;
   return (

@@ -41,7 +41,7 @@ export function Roster({ roster, onAdd }: { roster: RosterEntry[]; onAdd: () => 
         ListFooterComponent={RoomForAddButton}
       />
       {/* The white ring parts it from the green buttons that scroll beneath. */}
-<View className="absolute bottom-3 end-3 rounded-full bg-white p-1" style={raised}>
+      <View className="absolute bottom-3 end-3 rounded-full bg-white p-1" style={raised}>
         <IconButton icon="add" tone="solid" size={sizes.button} label={t('add')} onPress={onAdd} />
       </View>
     </>

@@ -48,13 +48,17 @@ export function useProfileForm(student: Student) {
     Keyboard.dismiss();
   }
 
-  const save = handleSubmit((values) =>
-    update.mutate(changedDetails(values, dirtyFields), {
-      onSuccess() {
-        settle(values);
-        showToast(t('profile.saved')); }, }),
-// A wrong field is brought into view by taking the focus, which the picker cannot.
-(errors) => errors.position?.message && showToast(errors.position.message, 'alert-circle-outline'));
+  const save = handleSubmit(
+    (values) =>
+      update.mutate(changedDetails(values, dirtyFields), {
+        onSuccess() {
+          settle(values);
+          showToast(t('profile.saved'));
+        },
+      }),
+    // A wrong field is brought into view by taking the focus, which the picker cannot.
+    (errors) => errors.position?.message && showToast(errors.position.message, 'alert-circle-outline'),
+  );
 
   async function discard() {
     if (await confirmDiscardTyped()) settle(stored);
