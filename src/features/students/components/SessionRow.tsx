@@ -27,31 +27,23 @@ interface Props {
 }
 
 export const SessionRow = memo(function SessionRow({ session, day, showsSync }: Props) {
-  const { t } = useTranslation(['students', 'comments', 'sync']);
+  const { t } = useTranslation('students');
   const format = useFormat();
   const navigation = useNavigation();
   const { id: sessionId, type, score, state } = session;
-  const passage = format.range(rangeOf(session));
   const occasion = `${t(`sessionType.${type}`)} · ${day}`;
   const unread = Number(session.unread) + session.unreadComments;
-  const spoken = [
-    passage,
-    occasion,
-    format.spokenScore(score),
-    showsSync && t(`sync:state.${state}`),
-    unread > 0 && t('comments:unread', { count: unread }),
-  ];
   return (
     <SyncState recordId={sessionId} state={state} failure={session.failure}>
       <Touchable
         testID="session-row"
-        aria-label={spoken.filter(Boolean).join('. ')}
+        namedByContent
         onPress={() => navigation.navigate('SessionDetail', { sessionId })}
         className={`${CARD_CLASSES} flex-row items-center gap-3`}
       >
         <IconDisc {...DISCS[type]} />
         <View className="flex-1">
-          <Text variant="strong">{passage}</Text>
+          <Text variant="strong">{format.range(rangeOf(session))}</Text>
           <Text variant="small" color="muted">
             {occasion}
           </Text>

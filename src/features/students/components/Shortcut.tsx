@@ -18,7 +18,7 @@ export function Shortcut({ icon, tone, label, hint, onPress, testID }: Props) {
   const { wash, ink } = tones[tone];
   return (
     <Touchable
-      aria-label={`${label}. ${hint}`}
+      namedByContent
       testID={testID}
       onPress={() => onPress()}
       className="flex-row items-center gap-3 rounded-card px-4 py-3"

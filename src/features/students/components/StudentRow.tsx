@@ -17,45 +17,33 @@ import { wasHeardOn, type RosterEntry } from '../services/roster';
 // On anything narrower the name needs the avatar's room.
 const WIDTH_FOR_AVATAR = 350;
 
-// A Latin line would cut the dots from under an Arabic name.
-const NAME_LINE = { lineHeight: 26 };
-
 interface Props {
   student: RosterEntry;
   today: number;
 }
 
 export const StudentRow = memo(function StudentRow({ student, today }: Props) {
-  const { t } = useTranslation(['students', 'comments']);
+  const { t } = useTranslation('students');
   const format = useFormat();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const { id: studentId, name, position, lastHeardAt, lastScore: score, hasDraft, unread } = student;
   const heardToday = wasHeardOn(student, today);
-  const place = format.place(position);
   const lastHeard = lastHeardAt === null ? t('notHeardYet') : format.day(lastHeardAt);
-  const spoken = [
-    name,
-    place,
-    lastHeard,
-    score !== null && format.spokenScore(score),
-    hasDraft && t('draft'),
-    unread > 0 && t('comments:unread', { count: unread }),
-  ];
   return (
     <View testID="student-row" className="flex-row items-center rounded-card border border-hairline pe-4">
       <Touchable
-        aria-label={spoken.filter(Boolean).join('. ')}
+        namedByContent
         onPress={() => navigation.navigate('StudentDetail', { studentId })}
         className="flex-1 flex-row items-center gap-3 py-3 pe-3 ps-4"
       >
         {width / fontScale >= WIDTH_FOR_AVATAR && <Avatar name={name} />}
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={2} style={NAME_LINE}>
+          <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="small" color="muted">
-            {place}
+            {format.place(position)}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <View className="flex-row items-center gap-1">

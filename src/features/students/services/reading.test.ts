@@ -32,17 +32,15 @@ async function hear(studentId, time, details) {
 
 const reply = (studentId, sessionId, unread = true) =>
   store.write((db) =>
-    db
-      .insert(comments)
-      .values({
-        id: randomUUID(),
-        studentId,
-        sessionId,
-        authorId: 'parent',
-        body: '…',
-        createdAt: 1,
-        unread,
-      }),
+    db.insert(comments).values({
+      id: randomUUID(),
+      studentId,
+      sessionId,
+      authorId: 'parent',
+      body: '…',
+      createdAt: 1,
+      unread,
+    }),
   );
 
 test("each roster row has its own student's latest session, draft and unread replies", async () => {
