@@ -88,7 +88,7 @@ test('sign-in outlasts a stalled server, a rate limit, a mistyped address and a 
   await page.route('**/auth/v1/otp', () => {});
   await Promise.all([page.waitForRequest('**/auth/v1/otp'), send.tap()]);
   await expect(send.getByRole('progressbar')).toBeVisible();
-  await page.clock.fastForward(15_000);
+  await page.clock.runFor(15_000);
   await expect(shown(page, t('auth:problem.timeout'))).toBeVisible();
 
   await page.route('**/auth/v1/otp', (route) =>
