@@ -8,82 +8,80 @@ import { ScoreBadge } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
-import { rangeOf } from '@/features/sessions/services/sessionRange';
-import type { Session } from '@/lib/database/schema';
+import { rangeOf } from '@/features/assessment/services/sessionRange';
 import { useFormat } from '@/lib/i18n/format';
 import { isolated } from '@/lib/i18n/language';
 import { colors } from '@/lib/theme/tokens';
 import type { Child } from '../services/children';
 
+const Onward = () => <Icon name="chevron-forward" size={18} color={colors.muted} />;
+
 export function ChildCard({ child }: { child: Child }) {
   const { t } = useTranslation('parents');
   const format = useFormat();
   const navigation = useNavigation();
-  const { lastSession: last } = child;
-  const teacher = child.teacherName && t('home.teacher', { name: isolated(child.teacherName) });
+  const { lastSession: last, quotedSession } = child;
+  // The badge sits on the part that leads to the news: the quoted session, or else the child's history.
+  const unreadInHistory = quotedSession?.hasNews ? 0 : child.unread;
   const summary = last
-    ? [format.day(last.createdAt), t(`sessionType.${last.type}`), format.surah(last.startSurah)].join(' · ')
-    : t('home.noSessions');
-  const score = last && format.spokenScore(last.score);
+    ? `${format.day(last.createdAt)} · ${t(`sessionType.${last.type}`)}`
+    : t('home.noSessions', { teacher: isolated(child.teacherName ?? t('role.teacher')) });
 
   return (
     <Card testID="child" className="gap-3">
       <Touchable
         testID="child-summary"
-        aria-label={[child.name, teacher, summary, score].filter(Boolean).join(', ')}
+        namedByContent
         onPress={() => navigation.navigate('StudentDetail', { studentId: child.id })}
         className="flex-row items-center gap-3"
       >
         <Avatar name={child.name} />
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2}>
             {isolated(child.name)}
           </Text>
           <Text variant="small" color="muted">
             {summary}
           </Text>
-          {!!teacher && (
-            <Text variant="small" color="muted" numberOfLines={1}>
-              {teacher}
-            </Text>
+          {unreadInHistory > 0 && (
+            <View className="mt-1 items-start">
+              <UnreadBadge count={unreadInHistory} />
+            </View>
           )}
         </View>
         {last ? <ScoreBadge score={last.score} testID="last-score" /> : <Onward />}
       </Touchable>
-      {last && <LatestFeedback child={child} session={child.lastWithFeedback ?? last} />}
+      {quotedSession && <LatestFeedback child={child} session={quotedSession} />}
     </Card>
   );
 }
 
-const Onward = () => <Icon name="chevron-forward" size={18} color={colors.muted} />;
-
-function LatestFeedback({ child, session }: { child: Child; session: Session }) {
-  const { t } = useTranslation(['parents', 'comments']);
+function LatestFeedback({ child, session }: { child: Child; session: NonNullable<Child['quotedSession']> }) {
+  const { t } = useTranslation('parents');
   const format = useFormat();
   const navigation = useNavigation();
-  // Feedback on an earlier passage must not read as being about the score above it.
-  const about =
-    session.id !== child.lastSession?.id &&
-    `${format.day(session.createdAt)} · ${format.range(rangeOf(session))}`;
-  const unread = child.unread > 0 && t('comments:unread', { count: child.unread });
+  // Feedback on an earlier session must not read as being about the score above it.
+  const isEarlier = session.id !== child.lastSession?.id;
   return (
     <Touchable
       testID="latest-feedback"
-      aria-label={[t('home.openSession'), about, session.feedback, unread].filter(Boolean).join(', ')}
+      namedByContent
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-      className="min-h-14 flex-row items-center gap-2 rounded-control bg-surface py-3 pe-3 ps-4"
+      className="gap-1 rounded-control bg-surface px-4 pb-3 pt-2.5"
     >
-      <View className="flex-1">
-        {!!about && (
-          <Text variant="small" color="slate">
-            {about}
-          </Text>
-        )}
-        <Text numberOfLines={3} color={session.feedback ? 'ink' : 'brand'}>
-          {session.feedback ?? t('home.openSession')}
+      <View className="-me-1 min-h-7 flex-row items-center gap-2">
+        <Text variant="small" medium color="brand" className="flex-1">
+          {isEarlier && `${format.day(session.createdAt)} · `}
+          {format.range(rangeOf(session))}
         </Text>
+        {session.hasNews ? <UnreadBadge count={child.unread} /> : <Onward />}
       </View>
-      {unread ? <UnreadBadge count={child.unread} /> : <Onward />}
+      <Text numberOfLines={3}>{session.feedback ?? t('home.openSession')}</Text>
+      {!!child.teacherName && (
+        <Text variant="small" color="slate" numberOfLines={1}>
+          {isolated(child.teacherName)}
+        </Text>
+      )}
     </Touchable>
   );
 }

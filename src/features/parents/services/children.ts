@@ -5,18 +5,30 @@ import { comments, people, sessions, students } from '@/lib/database/schema';
 /** Feedback from further back than this many sessions is out of date. */
 const RECENT_SESSIONS = 10;
 
-async function latestSessions(db: Database, studentId: string) {
+async function readNews(db: Database, studentId: string) {
+  const ofChild = eq(sessions.studentId, studentId);
   const recent = await db
     .select()
     .from(sessions)
-    .where(eq(sessions.studentId, studentId))
+    .where(ofChild)
     .orderBy(desc(sessions.createdAt))
     .limit(RECENT_SESSIONS);
-  return { lastSession: recent[0], lastWithFeedback: recent.find(({ feedback }) => feedback) };
+  const unreadSessions = await db.$count(sessions, and(eq(sessions.unread, true), ofChild));
+  const unreadComments = await db
+    .select({ sessionId: comments.sessionId })
+    .from(comments)
+    .where(and(eq(comments.unread, true), eq(comments.studentId, studentId)));
+  const [lastSession] = recent;
+  const quoted = recent.find(({ feedback }) => feedback) ?? lastSession;
+  return {
+    lastSession,
+    quotedSession: quoted && {
+      ...quoted,
+      hasNews: quoted.unread || unreadComments.some(({ sessionId }) => sessionId === quoted.id),
+    },
+    unread: unreadSessions + unreadComments.length,
+  };
 }
-
-const countUnread = (db: Database, table: typeof sessions | typeof comments, studentId: string) =>
-  db.$count(table, and(eq(table.unread, true), eq(table.studentId, studentId)));
 
 export type Child = Awaited<ReturnType<typeof listChildren>>[number];
 
@@ -26,11 +38,5 @@ export async function listChildren(db: Database) {
     .from(students)
     .leftJoin(people, eq(people.id, students.teacherId))
     .orderBy(students.name, students.id);
-  return Promise.all(
-    children.map(async (child) => ({
-      ...child,
-      ...(await latestSessions(db, child.id)),
-      unread: (await countUnread(db, sessions, child.id)) + (await countUnread(db, comments, child.id)),
-    })),
-  );
+  return Promise.all(children.map(async (child) => ({ ...child, ...(await readNews(db, child.id)) })));
 }

@@ -1,1 +1,0 @@
-export { rangeOf } from '@/features/assessment/services/sessionRange';
