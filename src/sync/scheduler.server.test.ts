@@ -62,6 +62,12 @@ test('a write made offline says so without a request, and is sent on reconnectio
   expect(phone.engine.status.getState().online).toBe(true);
 });
 
+test('a reply that lands just after the connection drops does not count as being online', async () => {
+  phone.network = (_path, deliver) => deliver().finally(() => scheduler.setConnected(false));
+  await scheduler.syncNow();
+  expect(phone.engine.status.getState().online).toBe(false);
+});
+
 test('a write that meets a dead connection says so, and is retried within two seconds', async () => {
   phone.network = noNetwork;
   await phone.does(addStudent, 'أحمد');

@@ -17,7 +17,10 @@ export function createScheduler(engine: Engine, store: LocalStore) {
 
   const rounds = oneAtATime(async () => {
     clearTimeout(timer);
+    const wasConnected = isConnected;
     const outcome = await engine.sync();
+    // A reply that was already on its way proves nothing about a connection lost since.
+    if (wasConnected && !isConnected) engine.report({ online: false });
     failures = outcome.ok ? 0 : failures + 1;
     // The poll goes on with no connection too, because the device can be wrong about that.
     const retriesSoon = !outcome.ok && outcome.reason !== 'signed_out' && isConnected;
