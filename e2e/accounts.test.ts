@@ -72,7 +72,7 @@ test('acceptance 01: a first sign-in as a teacher ends on the empty roster', asy
   ]);
 });
 
-test('sign-in outlasts a stalled server, a rate limit, a mistyped address and a lost mail @en', async ({
+test('sign-in outlasts a stalled server, a rate limit, a mistyped address and a lost mail', async ({
   page,
   t,
 }) => {
@@ -112,7 +112,7 @@ test('sign-in outlasts a stalled server, a rate limit, a mistyped address and a 
   // The signal goes just after the code is spent.
   await page.route('**/rest/v1/profiles*', (route) => route.abort(), { times: 1 });
   await field(page, t('auth:code.label')).fill(`Your code is: ${await readCode(email)}`);
-  await expect(shown(page, 'Connect to sign in')).toBeVisible();
+  await expect(shown(page, t('auth:problem.offline'))).toBeVisible();
   await button(page, t('auth:continue')).tap();
   await expect(tab(page, t, 'children')).toBeVisible();
 });

@@ -114,7 +114,7 @@ test('acceptance 07 with a token that expired while offline', async ({ page, con
   await expectSessionOnServer(teacher);
 });
 
-test('with an expired token and a server that never answers, the roster opens and sign-out ends @en', async ({
+test('with an expired token and a server that never answers, the roster opens and sign-out ends', async ({
   page,
   t,
 }) => {
@@ -125,7 +125,7 @@ test('with an expired token and a server that never answers, the roster opens an
 
   await expect(studentRow(page, student.name)).toBeVisible();
   // The banner comes when the first request times out, so the roster did not wait for that.
-  expect(await shown(page, 'Offline — changes will sync').count()).toBe(0);
+  expect(await shown(page, t('sync:offline')).count()).toBe(0);
 
   await (
     await askToSignOut(page, t)

@@ -1,9 +1,10 @@
 import { network, renderApp } from '../../../dev/jest/render-app';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { eq } from 'drizzle-orm';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
-import { drafts, profile } from '@/lib/database/schema';
+import { drafts, outbox, profile } from '@/lib/database/schema';
 import { useSettings } from '@/lib/settings';
 import { addStudent, saveSession } from '@/sync/writes';
 import { newEmail } from '../../../dev/logins';
@@ -154,4 +155,26 @@ test('a server that never knew the account does not get its work erased', async 
   await renderApp({ role: null, settings });
   await screen.findByText('Continue with email');
   expect(hasFile(accountId)).toBe(true);
+});
+
+test('a refused session is explained in its history, and Retry queues it again', async () => {
+  await renderApp({
+    async fill(store) {
+      const assessment = assessmentOf(await addStudent(store, 'Sample Student A'));
+      await saveSession(store, assessment);
+      await store.write((db) =>
+        db.update(outbox).set({ failure: 'not_allowed' }).where(eq(outbox.recordId, assessment.id)),
+      );
+    },
+  });
+  await screen.findByText('1 change not synced');
+  await press(/Sync now$/);
+  await screen.findByText(/^Cannot sync now/);
+
+  await fireEvent.press(await screen.findByText('Sample Student A'));
+  const history = within(await screen.findByTestId('student-detail'));
+  await history.findByText('Failed');
+  expect(history.getByText(/this account is not allowed/)).toBeOnTheScreen();
+  await press('Retry', history);
+  await history.findByText('Pending');
 });
