@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { Linking, Share } from 'react-native';
 import { comments, outbox, parentLinks, people, profile, sessions } from '@/lib/database/schema';
 import { changeSettings } from '@/lib/settings';
-import { addStudent, saveSession } from '@/sync/writes';
+import { addStudent, saveSession, setPushToken } from '@/sync/writes';
 import { createFakePushGateway } from '../../../dev/fake-push-gateway';
 import { assessmentOf } from '../../../dev/sync/fixtures';
 
@@ -22,6 +22,7 @@ async function renderParent(setUp) {
     const assessment = assessmentOf(subject.studentId, { feedback: 'Go over ayah 18' });
     subject.sessionId = assessment.id;
     await saveSession(store, assessment);
+    await setPushToken(store, 'earlier-token');
     await store.write((db) => db.update(sessions).set({ unread: true, teacherId: 'teacher' }));
     await store.write((db) => db.delete(outbox));
   }
@@ -92,11 +93,12 @@ test('after one refusal only Settings asks again, and then leads to the phone’
   expect(await act(() => rowsOf(store, profile))).toMatchObject([{ pushToken: null }]);
 });
 
-test('signing out leaves no child’s name in the tray', async () => {
-  const { phone, subject } = await renderParent();
+test('a launch that gets no token keeps the earlier one, and signing out clears the tray', async () => {
+  const { store, phone, subject } = await renderParent({ token: null });
   await waitFor(() => expect(phone.permission).toBe('granted'));
   await act(() => phone.receive({ title: 'New review evaluation: Maryam', data: subject }));
   expect(phone.tray).toHaveLength(1);
+  expect(await act(() => rowsOf(store, profile))).toMatchObject([{ pushToken: 'earlier-token' }]);
 
   await act(async () => changeSettings({ account: null }));
   await screen.findByText('Try an assessment');
@@ -118,7 +120,7 @@ test('a teacher shares a live code and revokes a parent offline, and is never as
     });
   }
   const { store } = await renderApp({ fill, pushGateway });
-  await press(/^Maryam/);
+  await userEvent.press(await screen.findByText(/Maryam/));
   await press('Profile', 'tab');
 
   await press('Share');

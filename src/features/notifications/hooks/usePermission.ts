@@ -25,7 +25,9 @@ export function usePermission() {
   const { mutate: register } = useMutation({
     async mutationFn() {
       const token = await gateway.register();
-      if (isParent) await setPushToken(store, token);
+      // With permission, no token may only mean no signal, so the one that the server has is left there.
+      const isSettled = token !== null || (await gateway.permission()) !== 'granted';
+      if (isParent && isSettled) await setPushToken(store, token);
     },
     onSettled: () => refetch(),
   });
