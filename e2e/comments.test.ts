@@ -2,7 +2,7 @@ import { addComment, saveSession, stored } from '../supabase/tests/records';
 import { openAccount, syncNow } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
 import { look } from './support/look';
-import { createFamily, phoneOf, postComment, setUpPhone, unreadBadge } from './support/parents';
+import { createFamily, doubleTap, phoneOf, postComment, setUpPhone, unreadBadge } from './support/parents';
 import {
   goBack,
   openSession,
@@ -46,7 +46,7 @@ test('acceptance 10: a parent’s comment, written offline, leads the teacher to
   await typed.fill(body);
   await goBack(page, t);
   await button(page, t('unsaved.stay')).tap();
-  await send.evaluate((element) => [element.click(), element.click()]);
+  await doubleTap(send);
   await expect(page.getByTestId('comment').getByTestId('sync-pending')).toBeVisible();
   await look(page, 'comment-pending');
   await page.context().setOffline(false);

@@ -8,6 +8,7 @@ import { look } from './support/look';
 import {
   childCard,
   createFamily,
+  doubleTap,
   expectRegistered,
   phoneOf,
   submitCode,
@@ -36,7 +37,7 @@ test('acceptance 08: a code links a child, once', async ({ page, t, locale, anot
   await expect(shown(teacher, t('parents:invite.offline'))).toBeVisible();
   await look(teacher, 'invite-offline');
   await teacher.context().setOffline(false);
-  await invite.dblclick();
+  await doubleTap(invite);
   await button(teacher, t('parents:invite.copy')).tap();
   const code = await teacher.getByTestId('invite-code').textContent();
   expect(code).toMatch(/^[A-Z2-9]{6}$/);
@@ -122,7 +123,12 @@ test('a parent of three under two teachers loses one child from an open screen w
     .throwOnError();
 
   const teacher = await anotherPhone();
+  await page.route('**/rpc/pull_changes', (route) => route.abort());
   await Promise.all([openAccount(page, t, parent), openLinks(teacher, t, family)]);
+  await expect(shown(page, t('parents:home.unreached.title'))).toBeVisible();
+  await look(page, 'parent-home-not-pulled');
+  await page.unrouteAll();
+  await syncNow(page);
   const card = childCard(page, child.name);
   await expect(page.getByTestId('child')).toHaveCount(3);
   await expect(card.getByTestId('last-score')).toContainText('75');

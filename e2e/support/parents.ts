@@ -24,6 +24,9 @@ export const childCard = (page, name) => page.getByTestId('child').filter({ hasT
 
 export const unreadBadge = (scope) => scope.getByTestId('unread-badge').filter({ visible: true });
 
+/** Both taps land before the app can draw or hear from the server. */
+export const doubleTap = (control) => control.evaluate((element) => [element.click(), element.click()]);
+
 /** In the open "Link child" sheet. */
 export async function submitCode(page, t, typed) {
   await field(page, t('parents:invite.code')).fill(typed);

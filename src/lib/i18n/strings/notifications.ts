@@ -42,7 +42,7 @@ export const notifications = {
     comment: 'تعليق جديد بشأن {{name}}',
     unreached: {
       title: 'لم تصل هذه الجلسة إلى هاتفك بعد',
-      hint: 'اتصل بالإنترنت وسيظهر هنا.',
+      hint: 'اتصل بالإنترنت وستظهر هنا.',
     },
     gone: {
       title: 'لم تعد هذه الجلسة متاحة',

@@ -55,7 +55,7 @@ export const parents = {
         hint: 'Ask the teacher for a 6-character invite code, one for each child. Then you will see every evaluation and can reply.',
       },
       unreached: {
-        title: 'Your children are not on this phone yet',
+        title: 'Your children’s records have not arrived yet',
         hint: 'Connect, and they will appear here.',
       },
       noSessions: 'No evaluations yet from {{teacher}}',
