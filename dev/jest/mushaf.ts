@@ -10,3 +10,12 @@ jest.mock('@/features/mushaf/services/skia', () => ({
     return { ...skia, loadData: (_asset, read) => skia.loadData(Uint8Array.from(font), read) };
   },
 }));
+
+// These paint ahead on timers of their own, which may fire between any two steps of a test.
+const SELF_TIMED = ['Tiles', 'TouchLayer', 'MushafWarmUp'];
+
+beforeAll(() => {
+  const { error } = console;
+  console.error = (...parts) =>
+    (String(parts[0]).includes('not wrapped in act') && SELF_TIMED.includes(parts[1])) || error(...parts);
+});

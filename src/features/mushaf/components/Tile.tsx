@@ -1,8 +1,8 @@
-import { memo, useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSettings } from '@/lib/settings';
+import { memo } from 'react';
+import { View } from 'react-native';
 import type { Passage } from '../layout/passage';
 import type { Painter } from '../services/painter';
+import { Glyphs } from './Glyphs';
 import { HeadingFrame, PageEnd } from './Ornaments';
 
 interface Props {
@@ -16,24 +16,17 @@ interface Props {
 export const Tile = memo(function Tile({ passage, painter, firstRow, size }: Props) {
   const { metrics } = passage;
   const { width, rowHeight } = metrics;
-  const tajweed = useSettings((settings) => settings.tajweedColors);
-  const rows = useMemo(
-    () =>
-      passage
-        .rows(firstRow, firstRow + size)
-        .map(({ row, index }) => ({ row, top: (index - firstRow) * rowHeight })),
-    [passage, firstRow, size, rowHeight],
-  );
-  const picture = useMemo(() => painter.record(rows, metrics, tajweed), [painter, rows, metrics, tajweed]);
-  useEffect(() => () => picture.dispose(), [picture]);
+  const rows = passage
+    .rows(firstRow, firstRow + size)
+    .map(({ row, index }) => ({ row, top: (index - firstRow) * rowHeight }));
 
   return (
-    <View style={{ position: 'absolute', top: firstRow * rowHeight, width, height: size * rowHeight }}>
+    <View style={{ position: 'absolute', top: firstRow * rowHeight, width }}>
       {rows.map(({ row, top }) => {
         if (row.kind === 'heading') return <HeadingFrame key={top} top={top} height={rowHeight} />;
         return row.kind === 'pageEnd' && <PageEnd key={top} top={top} height={rowHeight} page={row.page} />;
       })}
-      <painter.PictureView picture={picture} style={StyleSheet.absoluteFill} />
+      <Glyphs painter={painter} rows={rows} metrics={metrics} height={size * rowHeight} />
     </View>
   );
 });

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 /** `restingRow` is the top row once scrolling has slowed enough to read, and null until it first has. */
 export type Place = StoreApi<{ topRow: number; restingRow: number | null }>;
 
-const REST_MS = 120;
+const REST_MS = 100;
 
 /** The place is a store, so that scrolling renders only the parts that it changes. */
 export function usePlace(openingRow: number) {
@@ -12,14 +12,20 @@ export function usePlace(openingRow: number) {
 
   useEffect(() => {
     const rest = () => place.setState(({ topRow }) => ({ restingRow: topRow }));
-    let timer = setTimeout(rest, REST_MS);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let frame = requestAnimationFrame(rest);
+    function cancel() {
+      clearTimeout(timer);
+      cancelAnimationFrame(frame);
+    }
     const unsubscribe = place.subscribe((now, before) => {
       if (now.topRow === before.topRow) return;
-      clearTimeout(timer);
-      timer = setTimeout(rest, REST_MS);
+      cancel();
+      // After a stall the timer comes before the scroll events that were held up, so it waits a frame more.
+      timer = setTimeout(() => (frame = requestAnimationFrame(rest)), REST_MS);
     });
     return () => {
-      clearTimeout(timer);
+      cancel();
       unsubscribe();
     };
   }, [place]);
