@@ -23,15 +23,21 @@ function within<Result>(milliseconds: number, work: Promise<Result>): Promise<Re
   });
 }
 
+/** A fetch resolves at the headers, and Android would wait for good on a body that then stalls. */
+async function withWholeBody(response: Response): Promise<Response> {
+  const { status, statusText, headers } = response;
+  return new Response((await response.text()) || null, { status, statusText, headers });
+}
+
 const guarded =
   (send: typeof fetch): typeof fetch =>
   async (input, init) => {
     const abandon = new AbortController();
     // After the call's own deadline, or a stalled server would be reported as no connection.
     const timer = setTimeout(() => abandon.abort(), TIMEOUT_MS + 500);
-    const response = await send(input, { ...init, signal: abandon.signal }).finally(() =>
-      clearTimeout(timer),
-    );
+    const response = await send(input, { ...init, signal: abandon.signal })
+      .then(withWholeBody)
+      .finally(() => clearTimeout(timer));
     // The SDK reports a proxy's empty 404 as a success, which would take unsent work off the queue.
     if (response.status === 404 && !response.headers.get('content-type')?.includes('json')) {
       throw new Error('Something other than the server answered');
