@@ -9,6 +9,11 @@ module.exports = {
   darkMode: 'class',
   theme: {
     colors: { ...colors, transparent: 'transparent' },
-    extend: { borderRadius: inPixels(radii), spacing: inPixels(sizes) },
+    extend: {
+      borderRadius: inPixels(radii),
+      spacing: inPixels(sizes),
+      // On phones the preset has a width of this name, which would thin every border of that colour.
+      borderWidth: { hairline: undefined },
+    },
   },
 };
