@@ -19,6 +19,9 @@ if (holdsSecretKey(process.env.EXPO_PUBLIC_SUPABASE_KEY ?? '')) {
   );
 }
 
+// The stores want a higher one with each upload.
+const buildNumber = 1;
+
 const id = `app.midad${profile.id}`;
 const mark = './assets/icons/foreground.png';
 
@@ -38,14 +41,15 @@ const config: ExpoConfig = {
   locales: { ar: named(common.ar), en: named(common.en) },
   ios: {
     bundleIdentifier: id,
-    buildNumber: '1',
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: id,
-    versionCode: 1,
+    versionCode: buildNumber,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: mark, monochromeImage: mark, backgroundColor: colors.brand },
     // A backup would copy the children's records and the sign-in to a third party.
     allowBackup: false,
@@ -58,7 +62,10 @@ const config: ExpoConfig = {
   extra: { supportsRTL: false },
   plugins: [
     ['expo-localization', { supportedLocales: ['ar', 'en'] }],
-    ['expo-notifications', { icon: './assets/icons/notification.png', color: colors.brand }],
+    [
+      'expo-notifications',
+      { icon: './assets/icons/notification.png', color: colors.brand, defaultChannel: 'updates' },
+    ],
     ['expo-splash-screen', { image: mark, imageWidth: 240, backgroundColor: colors.brand }],
     ['expo-dev-client', { addGeneratedScheme: profile === PROFILES.development }],
   ],
