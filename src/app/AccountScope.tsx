@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Failure } from '@/components/Failure';
 import { AccountWatch } from '@/features/auth/components/AccountWatch';
 import { useAccountStore } from '@/features/auth/hooks/useAccountStore';
@@ -7,6 +7,7 @@ import { LocalDataProvider } from '@/lib/localData';
 import { useSettings } from '@/lib/settings';
 import { server } from '@/lib/supabase/server';
 import { SyncProvider } from '@/sync/SyncProvider';
+import { hideSplash } from './useStartup';
 
 /** Opens and syncs the signed-in account's database. Everything below starts afresh when the account changes. */
 export function AccountScope({ children }: { children: ReactNode }) {
@@ -21,6 +22,10 @@ export function AccountScope({ children }: { children: ReactNode }) {
 
 function OpenAccount({ accountId, children }: { accountId: string | null; children: ReactNode }) {
   const { store, failed, retry } = useAccountStore(accountId);
+  useEffect(() => {
+    if (failed) hideSplash();
+  }, [failed]);
+
   if (failed) return <Failure kind="storeFailed" onRetry={retry} />;
   if (!store) return null;
   return (

@@ -11,6 +11,7 @@ import { colors } from '@/lib/theme/tokens';
 import { AccountScope } from './AccountScope';
 import { RootNavigator } from './RootNavigator';
 import { Shell } from './Shell';
+import { hideSplash } from './useStartup';
 
 const navigationTheme = {
   ...DefaultTheme,
@@ -40,7 +41,10 @@ function Navigation() {
       theme={navigationTheme}
       direction={direction}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        hideSplash();
+      }}
     >
       <RootNavigator />
       {ready && signedIn && <NotificationWatcher navigation={navigation} />}

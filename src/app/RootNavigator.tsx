@@ -27,7 +27,7 @@ export function RootNavigator() {
   const signedIn = useSettings(({ account }) => account !== null);
   useEffect(preloadMushaf, []);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'dark' }}>
       {signedIn ? (
         <>
           <Stack.Screen name="Home" component={HomeTabs} />
@@ -41,7 +41,7 @@ export function RootNavigator() {
           </Stack.Group>
         </>
       ) : (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ statusBarStyle: 'light' }} />
       )}
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />

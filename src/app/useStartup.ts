@@ -9,7 +9,10 @@ import { fonts } from '@/lib/theme/tokens';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Holds the splash screen until the settings and the interface's fonts are in. */
+/** For the first screen to call, so that no blank one shows while the database opens. */
+export const hideSplash = () => SplashScreen.hide();
+
+/** True once the settings and the interface's fonts are in. */
 export function useStartup(): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
@@ -20,10 +23,7 @@ export function useStartup(): boolean {
         [fonts.medium]: ReadexPro_500Medium,
         ...Ionicons.font,
       }),
-    ]).then(() => {
-      setReady(true);
-      SplashScreen.hide();
-    });
+    ]).then(() => setReady(true));
   }, []);
   return ready;
 }

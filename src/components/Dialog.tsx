@@ -1,10 +1,11 @@
-import { Overlay } from '@rneui/themed';
+import { Overlay, type OverlayProps } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { useDirection } from '@/lib/i18n/language';
 import { radii, type Tone } from '@/lib/theme/tokens';
 import { Button } from './Button';
+import { DialogLayer } from './DialogLayer';
 import { Direction } from './Direction';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
@@ -53,6 +54,9 @@ export async function confirmRemoval({
   return (await ask({ ...question, icon: 'trash-outline', tone: 'danger', choices })) !== null;
 }
 
+// RNEUI types this prop as a class, though it renders any component.
+const layer = DialogLayer as unknown as OverlayProps['ModalComponent'];
+
 export function DialogHost() {
   const { t } = useTranslation();
   const direction = useDirection();
@@ -62,7 +66,7 @@ export function DialogHost() {
   return (
     <Overlay
       isVisible
-      statusBarTranslucent
+      ModalComponent={layer}
       aria-label={message.title}
       onBackdropPress={() => answer(null)}
       pressableProps={{ accessible: false, tabIndex: -1 }}

@@ -33,7 +33,8 @@ export function Field(allProps: FieldProps) {
     style,
     ...props
   } = allProps;
-  const Input = use(InsideSheet) ? (SheetInput as unknown as typeof TextInput) : TextInput;
+  const insideSheet = use(InsideSheet);
+  const Input = insideSheet ? SheetInput : TextInput;
   const textAlign = useDirection() === 'rtl' ? 'right' : 'left';
   const [focused, setFocused] = useState(false);
   const calmBorder = focused ? 'border-brand' : 'border-hairline';
@@ -53,6 +54,8 @@ export function Field(allProps: FieldProps) {
           aria-label={label}
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS leaves an input that scrolls itself under the keyboard, so on a page it grows instead.
+          scrollEnabled={insideSheet}
           {...props}
           onFocus={(event) => {
             setFocused(true);
@@ -62,7 +65,13 @@ export function Field(allProps: FieldProps) {
             setFocused(false);
             props.onBlur?.(event);
           }}
-          style={[inputStyle, { textAlign }, props.multiline && multilineStyle, style]}
+          style={[
+            inputStyle,
+            { textAlign },
+            props.multiline && multilineStyle,
+            insideSheet && sheetStyle,
+            style,
+          ]}
         />
         {trailing}
       </View>
@@ -94,4 +103,5 @@ const inputStyle = {
   outlineWidth: 0,
 } as const;
 
-const multilineStyle = { minHeight: 104, maxHeight: 180, textAlignVertical: 'top' } as const;
+const multilineStyle = { minHeight: 104, textAlignVertical: 'top' } as const;
+const sheetStyle = { maxHeight: 180 };

@@ -1,18 +1,17 @@
-import { Skeleton } from '@rneui/themed';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radii } from '@/lib/theme/tokens';
 import { Failure } from './Failure';
 
+/** Not RNEUI's Skeleton, whose animation runs on for good after it has gone. */
 export function LoadingCards() {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('loading')}>
       <View aria-hidden className="gap-3 p-gutter">
         {[0, 1, 2].map((row) => (
-          <Skeleton key={row} animation="none" height={84} style={{ borderRadius: radii.card }} />
+          <View key={row} className="h-[84px] rounded-card bg-track" />
         ))}
       </View>
     </View>

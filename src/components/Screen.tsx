@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useInheritedKeyboardTop } from './useInheritedKeyboardTop';
 
 interface Props {
   header?: ReactNode;
@@ -21,12 +22,16 @@ export function Screen({ header, footer, overlay, scroll = true, children, testI
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const keyboardTop = useInheritedKeyboardTop();
+  const bottom = keyboardTop ? frame.y + frame.height - keyboardTop : insets.bottom;
   return (
     <View testID={testID} className="flex-1 bg-white">
+      {/* Collapsable, it would re-parent its children when hidden, and Android would blank the mushaf. */}
       <View
+        collapsable={false}
         aria-hidden={!!overlay}
         className="flex-1"
-        style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom }}
+        style={{ paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : bottom }}
       >
         {/* Edge-to-edge Android does not shrink the window for the keyboard, so both platforms pad. */}
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={{ flex: 1 }}>

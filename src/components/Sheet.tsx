@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from './useBackKey';
+import { useKeyboardDismissal } from './useKeyboardDismissal';
 
 interface Props {
   label: string;
@@ -39,6 +40,7 @@ export function Sheet({ label, onClose, tall, onHeight, children }: Props) {
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   useBackKey(onClose);
+  useKeyboardDismissal();
 
   async function closeAfterDrag() {
     await onClose();

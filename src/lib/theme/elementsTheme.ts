@@ -7,7 +7,6 @@ export const elementsTheme = createTheme({
     primary: colors.brand,
     background: colors.white,
     black: colors.ink,
-    grey4: colors.track,
     divider: colors.hairline,
     disabled: colors.hairline,
     success: colors.success,

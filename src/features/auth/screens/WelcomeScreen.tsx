@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -35,7 +34,6 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       className="flex-1 overflow-hidden bg-brand"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      {isFocused && <StatusBar style="light" />}
       {isFocused && !isSigningIn && <ResumeDraftPrompt />}
       <View className="absolute -end-28 -top-28 h-80 w-80 rounded-full bg-white/5" />
       <ScrollView contentContainerClassName={`${column} grow gap-4 pt-3`}>

@@ -21,7 +21,7 @@ export function About() {
           </View>
         ))}
       </Card>
-      <Text variant="small" color="muted" align="center" className="py-2">
+      <Text variant="small" color="muted" align="center" className="mt-2">
         {t('about.version', { version: Constants.expoConfig?.version ?? '' })}
       </Text>
     </Section>

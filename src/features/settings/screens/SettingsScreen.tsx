@@ -21,9 +21,11 @@ export function SettingsScreen() {
   return (
     <Screen testID="settings" header={<OfflineBanner />}>
       <View className="gap-3">
-        <Text role="heading" variant="hero" className="py-1">
-          {t('tabs.settings')}
-        </Text>
+        <View className="py-1">
+          <Text role="heading" variant="hero">
+            {t('tabs.settings')}
+          </Text>
+        </View>
         <ProfileCard />
         <Card>
           <NotificationSetting />
