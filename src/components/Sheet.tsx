@@ -70,6 +70,8 @@ export function Sheet({ label, onClose, tall, onHeight, children }: Props) {
         handleComponent={Handle}
         enableDynamicSizing={!tall}
         snapPoints={tall ? TALL : undefined}
+        // With it, the library holds a list at its top while the sheet rises, so none could open further down.
+        enableContentPanningGesture={!tall}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
         topInset={insets.top}
