@@ -27,3 +27,10 @@ export function wordAt({ surah, ayah, wordIndex }: WordRef): QuranWord {
 
 export const wordsOfAyah = (ref: AyahRef): QuranWord[] =>
   Array.from({ length: wordCountOf(ref) }, (_, wordIndex) => wordAt({ ...ref, wordIndex }));
+
+/** The basmala is no ayah in this count, so it is cut from the end of 27:30. */
+export const basmalaText = () =>
+  wordsOfAyah({ surah: 27, ayah: 30 })
+    .slice(-4)
+    .map(({ text }) => text)
+    .join(' ');

@@ -5,7 +5,7 @@ import Animated from 'react-native-reanimated';
 import { Direction } from '@/components/Direction';
 import { showToast } from '@/components/Toast';
 import type { Mark } from '@/domain/marks';
-import { wordFromOrdinal, wordOrdinal } from '@/quran/ayahs';
+import { isWord, wordFromOrdinal, wordOrdinal } from '@/quran/ayahs';
 import type { WordRef } from '@/quran/types';
 import { useAutoScroll } from '../hooks/useAutoScroll';
 import { usePlace } from '../hooks/usePlace';
@@ -68,7 +68,8 @@ export function PassageView({ passage, painter, bookmark, viewHeight, ref, ...pr
   const { actions, touchProps } = useTouches(scroller, props);
   const states = wordStates(marks, earlierMistakes, selectedWord);
 
-  const selectedRow = selectedWord ? passage.rowOfWord(wordOrdinal(selectedWord)) : null;
+  const selectedRow =
+    selectedWord && isWord(selectedWord) ? passage.rowOfWord(wordOrdinal(selectedWord)) : null;
   const frame = useReveal(scroller, { row: selectedRow, rowHeight, coveredHeight, viewHeight });
 
   useAutoScroll(scroller, {

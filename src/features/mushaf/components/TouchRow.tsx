@@ -5,7 +5,7 @@ import { wordKey } from '@/domain/marks';
 import { useFormat } from '@/lib/i18n/format';
 import { wordFromOrdinal } from '@/quran/ayahs';
 import type { AyahRef, WordRef } from '@/quran/types';
-import { wordText } from '@/quran/words';
+import { basmalaText, wordText } from '@/quran/words';
 import type { PageMetrics } from '../layout/metrics';
 import type { Row } from '../layout/sections';
 import { touchAreas, type TouchArea } from '../layout/touchAreas';
@@ -74,7 +74,8 @@ export const TouchRow = memo(function TouchRow({ row, index, metrics, states, ac
       />
     );
   }
-  if (row.kind !== 'line') return null;
+  if (row.kind === 'basmala') return <View accessible role="img" aria-label={basmalaText()} style={style} />;
+  if (row.kind === 'pageEnd') return null;
   return (
     <View collapsable={false} style={style}>
       {touchAreas(row.pieces, width).map((area, position) => {
