@@ -53,9 +53,13 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: mark, monochromeImage: mark, backgroundColor: colors.brand },
     // A backup would copy the children's records and the sign-in to a third party.
     allowBackup: false,
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (permission) => `android.permission.${permission}`,
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'RECEIVE_BOOT_COMPLETED',
+      'ACCESS_WIFI_STATE',
+    ].map((permission) => `android.permission.${permission}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icons/favicon.png' },
   // The app sets its own direction from its language; the phone's must not mirror it again.
