@@ -95,7 +95,8 @@ const inputStyle = {
   minWidth: 0,
   minHeight: 48,
   paddingHorizontal: 14,
-  paddingVertical: 12,
+  // One line is centred anyway, and padding would clip the dots under Arabic letters.
+  paddingVertical: 0,
   color: colors.ink,
   fontFamily: fonts.regular,
   fontSize: textStyles.strong.size,
@@ -103,5 +104,5 @@ const inputStyle = {
   outlineWidth: 0,
 } as const;
 
-const multilineStyle = { minHeight: 104, textAlignVertical: 'top' } as const;
+const multilineStyle = { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' } as const;
 const sheetStyle = { maxHeight: 180 };
