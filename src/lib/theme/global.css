@@ -6,3 +6,8 @@
 [role='dialog'] > div {
   overflow: clip !important;
 }
+
+/* A browser clips a field's text to its line, which would cut the dots off a final ي. */
+input {
+  line-height: 1.75 !important;
+}
