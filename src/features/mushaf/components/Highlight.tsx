@@ -6,23 +6,17 @@ import { wordFromOrdinal } from '@/quran/ayahs';
 import type { Passage } from '../layout/passage';
 import type { WordState } from '../layout/wordStates';
 
-const STROKES = { dashed: { width: 7, borderRadius: 0 }, dotted: { width: 3, borderRadius: 2 } };
-const STROKE_GAP = 3;
+const STROKE = 3;
 
-/** Built from plain views: phones cannot dash or double one side of a border. */
-function Underline({ type, width }: { type: ErrorType; width: number }) {
-  const { ink, underline } = markColors[type];
-  if (underline === 'solid') return <View style={{ height: 3, backgroundColor: ink }} />;
+/** Phones cannot dash one side of a border, so this shows just the top of a whole one. */
+function Underline({ type }: { type: ErrorType }) {
+  const { ink: borderColor, underline } = markColors[type];
   if (underline === 'double') {
-    return <View style={{ height: 5, borderColor: ink, borderTopWidth: 1.5, borderBottomWidth: 1.5 }} />;
+    return <View style={{ height: 5, borderColor, borderTopWidth: 1.5, borderBottomWidth: 1.5 }} />;
   }
-  const stroke = { ...STROKES[underline], height: 3, backgroundColor: ink };
-  const count = Math.round((width + STROKE_GAP) / (stroke.width + STROKE_GAP));
   return (
-    <View className="flex-row justify-between">
-      {Array.from({ length: count }, (_, index) => (
-        <View key={index} style={stroke} />
-      ))}
+    <View style={{ height: STROKE, overflow: 'hidden' }}>
+      <View style={{ height: 4 * STROKE, borderColor, borderWidth: STROKE, borderStyle: underline }} />
     </View>
   );
 }
@@ -41,7 +35,7 @@ export const Highlight = memo(function Highlight({ passage, word, type, note, ea
           className="flex-1 justify-end rounded-t-[8px]"
           style={{ backgroundColor: markColors[type].wash }}
         >
-          <Underline type={type} width={box.width} />
+          <Underline type={type} />
         </View>
       )}
       {earlier && (
@@ -59,7 +53,7 @@ export const Highlight = memo(function Highlight({ passage, word, type, note, ea
       {type && !!note && (
         <View
           testID={`note-${key}`}
-          className="absolute -end-1 -top-1 h-3.5 w-3.5 justify-center rounded-full px-[3px]"
+          className="absolute -right-1 -top-1 h-3.5 w-3.5 justify-center rounded-full px-[3px]"
           style={{ backgroundColor: markColors[type].ink }}
         >
           <View className="h-1 border-y border-white" />

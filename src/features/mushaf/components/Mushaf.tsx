@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Direction } from '@/components/Direction';
 import { EmptyState } from '@/components/EmptyState';
 import { useSettings } from '@/lib/settings';
 import { colors } from '@/lib/theme/tokens';
@@ -56,18 +55,15 @@ export function Mushaf({ range, initialWord, ...props }: MushafProps) {
     <View className="flex-1 bg-paper" {...viewProps}>
       {!painter && <NotReady failed={status === 'failed'} />}
       {painter && passage && (
-        // Lines are set in a canvas's coordinates, which count from the left in either language.
-        <Direction direction="ltr" className="flex-1">
-          <PassageView
-            // These move every row, so the text opens afresh at the bookmark.
-            key={`${first} ${textSize} ${width}`}
-            passage={passage}
-            painter={painter}
-            bookmark={bookmark}
-            viewHeight={height}
-            {...props}
-          />
-        </Direction>
+        <PassageView
+          // These move every row, so the text opens afresh at the bookmark.
+          key={`${first} ${textSize} ${width}`}
+          passage={passage}
+          painter={painter}
+          bookmark={bookmark}
+          viewHeight={height}
+          {...props}
+        />
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { layOutPassage } from '../layout/passage';
 import { glyphPainter } from '../services/resources';
 import { Glyphs } from './Glyphs';
 
-/** Long enough for a screen to have slid in. */
+/** Long enough for a screen to slide in, or a canvas to draw. */
 const DELAY_MS = 500;
 const SAMPLE = { range: wholeSurah(67), width: 320, rows: 20 };
 
@@ -34,6 +34,12 @@ export function MushafWarmUp() {
     }, DELAY_MS);
     return () => clearTimeout(timer);
   }, [painter]);
+
+  useEffect(() => {
+    if (!sample) return;
+    const timer = setTimeout(() => setSample(undefined), DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [sample]);
 
   if (!painter || !sample) return null;
   return (

@@ -2,7 +2,6 @@ import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { Direction } from '@/components/Direction';
 import { showToast } from '@/components/Toast';
 import type { Mark } from '@/domain/marks';
 import { isWord, wordFromOrdinal, wordOrdinal } from '@/quran/ayahs';
@@ -117,9 +116,7 @@ export function PassageView({ passage, painter, bookmark, viewHeight, ref, ...pr
             <Highlights {...layer} states={states} />
             <Tiles {...layer} painter={painter} openingRow={openingRow} />
           </View>
-          <Direction direction="rtl" className="absolute inset-0">
-            <TouchLayer {...layer} states={states} actions={actions} />
-          </Direction>
+          <TouchLayer {...layer} states={states} actions={actions} />
         </View>
       </Animated.ScrollView>
     </View>

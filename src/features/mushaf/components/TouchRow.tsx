@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type PressableStateCallbackType } from 'react-native';
+import { Direction } from '@/components/Direction';
 import { wordKey } from '@/domain/marks';
 import { useFormat } from '@/lib/i18n/format';
 import { wordFromOrdinal } from '@/quran/ayahs';
@@ -77,7 +78,7 @@ export const TouchRow = memo(function TouchRow({ row, index, metrics, states, ac
   if (row.kind === 'basmala') return <View accessible role="img" aria-label={basmalaText()} style={style} />;
   if (row.kind === 'pageEnd') return null;
   return (
-    <View collapsable={false} style={style}>
+    <Direction direction="rtl" collapsable={false} style={style}>
       {touchAreas(row.pieces, width).map((area, position) => {
         const props = propsOf(area);
         // Not cancelable: a last step of auto-scroll may be reported after the finger has come down.
@@ -93,6 +94,6 @@ export const TouchRow = memo(function TouchRow({ row, index, metrics, states, ac
           </Pressable>
         );
       })}
-    </View>
+    </Direction>
   );
 }, isUnchanged);
