@@ -4,8 +4,14 @@ import { countUpTo, valueAt, type Column } from './packed';
 import { isSurah, surahOf } from './surahs';
 import type { AyahRef, WordRef } from './types';
 
-const { firstAyahOfSurah, firstAyahOfPage, firstAyahOfThumn, firstWordOfAyah, firstWordOfPage } = indexFile;
-const THUMNS_IN_HIZB = 8;
+const {
+  firstAyahOfSurah,
+  firstAyahOfPage,
+  firstAyahOfHizb,
+  firstAyahOfThumn,
+  firstWordOfAyah,
+  firstWordOfPage,
+} = indexFile;
 
 export const TOTAL_AYAHS = firstWordOfAyah.length - 1;
 export const TOTAL_WORDS = valueAt(firstWordOfAyah, TOTAL_AYAHS);
@@ -53,8 +59,7 @@ export function wordFromOrdinal(ordinal: number): WordRef {
 /** The page on which the ayah begins: four ayahs run on to the next. */
 export const pageOf = (ref: AyahRef) => countUpTo(firstAyahOfPage, ayahOrdinal(ref));
 export const pageOfWord = (ordinal: number) => countUpTo(firstWordOfPage, ordinal);
-export const hizbOf = (ref: AyahRef) =>
-  Math.ceil(countUpTo(firstAyahOfThumn, ayahOrdinal(ref)) / THUMNS_IN_HIZB);
+export const hizbOf = (ref: AyahRef) => countUpTo(firstAyahOfHizb, ayahOrdinal(ref));
 export const juzOf = (ref: AyahRef) => Math.ceil(hizbOf(ref) / 2);
 
 const endOfPart = (firstAyahs: Column, ref: AyahRef) =>

@@ -11,6 +11,7 @@ export interface IndexFile {
   surahs: Surah[];
   firstAyahOfSurah: Column;
   firstAyahOfPage: Column;
+  firstAyahOfHizb: Column;
   firstAyahOfThumn: Column;
   firstWordOfAyah: Column;
   firstWordOfPage: Column;

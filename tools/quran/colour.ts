@@ -1,11 +1,14 @@
 import type { TajweedColour, TajweedSpan } from '@/quran/types';
 import type { ShapedGlyph } from './shaper';
 
-/** A character with no glyph of its own was joined into a ligature that starts before it. */
+/**
+ * The glyphs that draw one character. A character with none of its own was joined into a ligature: one
+ * that starts at its own letter or that letter's marks, or else at an earlier letter.
+ */
 function carriersOf(text: string, offset: number, glyphs: ShapedGlyph[]): ShapedGlyph[] {
-  const isMark = /\p{Mn}/u.test(text.charAt(offset));
+  const letterOffset = text.slice(0, offset + 1).search(/\p{L}\P{L}*$/u);
   const candidates = glyphs.filter(
-    (glyph) => glyph.offset === offset || (glyph.offset < offset && (isMark || !glyph.isMark)),
+    (glyph) => glyph.offset <= offset && (glyph.offset >= letterOffset || !glyph.isMark),
   );
   const nearest = Math.max(...candidates.map((glyph) => glyph.offset));
   return candidates.filter((glyph) => glyph.offset === nearest);

@@ -6,7 +6,7 @@ export interface Extent {
   end: number;
 }
 
-/** Its extent is the letter with its vowel marks, up to any tanwin or pause sign. */
+/** Its extent is the letter with its vowel marks, up to any tanwin or pause sign, or through its madd sign. */
 export interface Letter extends Extent {
   char: string;
   /** `light` is a snatched, inclined or eased vowel, written as a dot. */
@@ -25,9 +25,14 @@ export const SMALL_WAW = '\u06E5';
 export const SMALL_YA = '\u06E6';
 export const SMALL_HIGH_YA = '\u06E7';
 const SMALL_NOON = '\u06E8';
+const SHADDA = '\u0651';
+const SUKUN = '\u0652';
+const MADD_SIGN = '\u0653';
 
-// Unicode counts three of the small letters as marks, but they are read as letters.
-const LETTER_WITH_MARKS = /([\p{L}\u0670\u06E7\u06E8])([^\p{L}\u0670\u06E7\u06E8\u06D6\u06E9]*)/gu;
+// Unicode counts three of the small letters as marks, and the tatweel as a letter. Here the small letters
+// are read as letters, and the tatweel only when it seats a hamza.
+const LETTER_WITH_MARKS =
+  /(?!\u0640[^\u0654\u0655])([\p{L}\u0670\u06E7\u06E8])([^\p{L}\u0670\u06E7\u06E8\u06D6\u06E9]*)/gu;
 const TANWIN = /[\u064B-\u064D\u0656\u0657\u065E]|[\u064E-\u0650]\u06E2/;
 const STAGGERED_TANWIN = /[\u0656\u0657\u065E]/;
 const HAMZA_MARK = /[\u0654\u0655]/;
@@ -48,7 +53,8 @@ export function readLetters(word: string, wordIndex: number): Letter[] {
     const [whole, written = '', marks = ''] = match;
     const start = match.index;
     const tanwin = TANWIN.exec(whole);
-    const end = start + (tanwin?.index ?? whole.length);
+    const afterMaddSign = whole.indexOf(MADD_SIGN) + 1;
+    const end = start + (tanwin?.index ?? (afterMaddSign || whole.length));
     return {
       wordIndex,
       start,
@@ -57,10 +63,10 @@ export function readLetters(word: string, wordIndex: number): Letter[] {
       vowel: VOWELS.find(([, signs]) => signs.test(marks))?.[0] ?? null,
       tanwin: tanwin && { wordIndex, start: end, end: end + tanwin[0].length },
       staggered: STAGGERED_TANWIN.test(marks),
-      shadda: marks.includes('\u0651'),
-      sukun: marks.includes('\u0652'),
+      shadda: marks.includes(SHADDA),
+      sukun: marks.includes(SUKUN),
       // After أ the sign only spells a hamza and an alif.
-      maddSign: marks.includes('\u0653') && written !== 'أ',
+      maddSign: afterMaddSign > 0 && written !== 'أ',
     };
   });
   // A tanwin on a final alif vowels the consonant before it, which is printed bare.

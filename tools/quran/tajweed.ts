@@ -65,8 +65,9 @@ function meetingRules(letter: Letter, index: number, letters: Letter[]): Finding
   if (letter.char === 'ن') return noonRules(letter, next);
   if (letter.char === 'م' && next.char === 'ب') return [['ikhfa', letter]];
   if (letter.char === 'م' && next.char === 'م') return merging(letter, next);
-  const isArticle = letter.char === 'ل' && next.wordIndex === letter.wordIndex;
-  return next.shadda && !isArticle ? merging(letter, next) : [];
+  // Within a word, a bare lam is the article's, and a bare ya only spells a doubled ya in full (68:6).
+  const isSpelling = isOneOf('لي', letter) && next.wordIndex === letter.wordIndex;
+  return next.shadda && !isSpelling ? merging(letter, next) : [];
 }
 
 function ownRules(letter: Letter, index: number): Finding[] {
