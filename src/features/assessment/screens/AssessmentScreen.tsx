@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsAsking } from '@/components/Dialog';
 import { Screen } from '@/components/Screen';
@@ -57,9 +57,13 @@ export function AssessmentScreen({ navigation, route }: ScreenProps<'Assessment'
   const finish = useCallback(() => navigation.navigate('Result', { studentId }), [navigation, studentId]);
   const closePanel = () => setPanel(null);
 
+  // The jump waits for a render, since the passage may just have been extended to that surah.
+  const [jump, setJump] = useState<{ surah: number }>();
+  useEffect(() => jump && mushaf.current?.scrollToSurah(jump.surah), [jump]);
+
   async function goToSurah(surah: number) {
     const reached = await reachSurah(surah);
-    if (reached) mushaf.current?.scrollToSurah(surah);
+    if (reached) setJump({ surah });
     return reached;
   }
 
