@@ -6,7 +6,6 @@ import {
   endOfThumn,
   firstWordOrdinal,
   hizbOf,
-  juzOf,
   lastWordOrdinal,
   nextAyah,
   pageOf,
@@ -28,7 +27,8 @@ beforeAll(async () => {
   rows = JSON.parse((await obtain(TEXT)).toString());
 });
 
-test('every ayah has the publisher’s number, juz and pages', () => {
+test('every ayah has the publisher’s number and pages, and a hizb of its juz', () => {
+  const juzOf = (ref) => Math.ceil(hizbOf(ref) / 2);
   const pagesOf = (ref) =>
     [...new Set([pageOf(ref), pageOfWord(firstWordOrdinal(ref)), pageOfWord(lastWordOrdinal(ref))])].join(
       '-',

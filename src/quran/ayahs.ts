@@ -1,4 +1,4 @@
-// Ordinals count ayahs or words from 0 through the whole text. Pages, juzs and hizbs count from 1.
+// Ordinals count ayahs or words from 0 through the whole text. Pages and hizbs count from 1.
 import { indexFile } from './files';
 import { countUpTo, valueAt, type Column } from './packed';
 import { isSurah, surahOf } from './surahs';
@@ -60,7 +60,6 @@ export function wordFromOrdinal(ordinal: number): WordRef {
 export const pageOf = (ref: AyahRef) => countUpTo(firstAyahOfPage, ayahOrdinal(ref));
 export const pageOfWord = (ordinal: number) => countUpTo(firstWordOfPage, ordinal);
 export const hizbOf = (ref: AyahRef) => countUpTo(firstAyahOfHizb, ayahOrdinal(ref));
-export const juzOf = (ref: AyahRef) => Math.ceil(hizbOf(ref) / 2);
 
 const endOfPart = (firstAyahs: Column, ref: AyahRef) =>
   ayahFromOrdinal(valueAt(firstAyahs, countUpTo(firstAyahs, ayahOrdinal(ref))) - 1);

@@ -27,7 +27,7 @@ export interface WordsFile {
 }
 
 /** In font units, with y growing downwards from the baseline. */
-export interface FontMetrics {
+interface FontMetrics {
   unitsPerEm: number;
   spaceAdvance: number;
   /** The highest ink anywhere in the text; negative. */

@@ -34,3 +34,13 @@ export const basmalaText = () =>
     .slice(-4)
     .map(({ text }) => text)
     .join(' ');
+
+/**
+ * For a platform's own text engine, which would sort and compose the marks as Unicode does and so misdraw
+ * some words. An invisible joiner before each mark at risk keeps the publisher's order.
+ */
+export const withMarksInPlace = (text: string) =>
+  text.replace(
+    /[\u0653\u0654\u06E7\u06E8]|(?<=[\u06D6\u06DF\u06EA\u06EC])[\u064E-\u0650\u0670]/g,
+    '\uFEFF$&',
+  );

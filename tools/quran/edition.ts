@@ -10,7 +10,7 @@ interface Row {
   aya_text: string;
 }
 
-export interface Ayah extends AyahRef {
+interface Ayah extends AyahRef {
   /** The page on which it begins. */
   page: number;
   words: string[];

@@ -32,6 +32,10 @@ test.each([
   ['27:22:4', 'a merged letter has no qalqala', 'idgham 4-6, idgham 6-9'],
   ['2:60:56', 'a leen waw merges across an unsounded alif', 'idgham 4-5'],
   ['53:49:3', 'a tanwin merges across a connecting alif', 'idgham 3-6'],
+  ['44:32:5', 'a tanwin merges across an unsounded alif', 'madd 4-6, idgham 7-8'],
+  ['7:176:19', 'a letter merges through a pause sign', 'idgham 6-7'],
+  ['17:80:0', 'a lam that keeps its sukun still merges', 'idgham 4-6'],
+  ['36:48:7', 'a light vowel keeps a letter from merging', 'madd 9-10'],
   ['1:2:0', 'the article’s lam stays plain', ''],
   ['20:71:18', 'noon before ya within a word is clear', ''],
   ['68:6:0', 'a doubled ya spelt in full is no idgham', ''],
@@ -85,9 +89,11 @@ describe('over the whole text', () => {
     ['the madd sign', 'madd', /(?<!أ)\u0653/g, words],
     ['a pause or prostration sign', 'plain', /[\u06D6\u06E9]/g, words],
   ])('%s is always one of: %s', (_, expected, sign, among) => {
-    const found = among.flatMap((word) =>
-      Array.from(word.text.matchAll(sign), ({ index }) => spanAt(word, index)?.rule ?? 'plain'),
-    );
+    const found = among
+      .filter(({ text }) => text.search(sign) >= 0)
+      .flatMap((word) =>
+        Array.from(word.text.matchAll(sign), ({ index }) => spanAt(word, index)?.rule ?? 'plain'),
+      );
     expect([...new Set(found)].sort().join(' ')).toBe(expected);
   });
 });
