@@ -53,11 +53,18 @@ export async function openLocalStore(fileName: string): Promise<LocalStore> {
   const file = await openMigrated(fileName);
   const db = connect(file);
   const listeners = new Set<() => void>();
-  let lastTask: Promise<unknown> = Promise.resolve();
+  let lastTaskFailed = Promise.resolve(false);
 
   function inTurn<T>(task: () => PromiseLike<T>): Promise<T> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
+    const result = lastTaskFailed.then(async (failed) => {
+      // If its rollback failed too, the open transaction would show half a write and refuse all later ones.
+      if (failed) await file.execAsync('ROLLBACK').catch(() => undefined);
+      return task();
+    });
+    lastTaskFailed = result.then(
+      () => false,
+      () => true,
+    );
     return result;
   }
 

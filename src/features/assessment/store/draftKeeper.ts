@@ -15,12 +15,10 @@ export function keepDraft(store: LocalStore) {
   let soon: ReturnType<typeof setTimeout> | undefined;
 
   const { run: write } = oneAtATime(async () => {
+    // The store works in order, so a write that gets past this lands before Save or Discard.
+    if (getState().stage !== 'running') return;
     const failed = await store
-      .write(async (db) => {
-        // Read when the write's turn comes, so one that waited behind Save or Discard brings nothing back.
-        const { draft, stage } = getState();
-        if (stage === 'running') await writeDraft(db, draft);
-      })
+      .write((db) => writeDraft(db, getState().draft))
       .then(
         () => false,
         () => true,
@@ -31,7 +29,9 @@ export function keepDraft(store: LocalStore) {
   const regular = setInterval(write, EVERY_MS);
   let atRest = setTimeout(write, REST_MS);
 
-  const unsubscribe = subscribe(({ draft }, before) => {
+  const unsubscribe = subscribe(({ draft, stage }, before) => {
+    const failedToEnd = before.stage === 'ending' && stage === 'running';
+    if (failedToEnd) void write();
     if (draft === before.draft) return;
     clearTimeout(atRest);
     if (shallow({ ...draft, place: null }, { ...before.draft, place: null })) {

@@ -36,6 +36,7 @@ export function saveAssessment(store: LocalStore): Promise<boolean> {
     saveSession(store, {
       id,
       studentId: student.id,
+      studentName: student.name,
       type,
       range,
       ayahCount: countAyahs(range),
