@@ -80,7 +80,7 @@ export class Phone {
   server!: Server;
   engine!: Engine;
   private life = { isOver: false };
-  private readonly fileName = `${randomUUID()}.db`;
+  readonly fileName = `${randomUUID()}.db`;
 
   private constructor(
     readonly role: Role,
