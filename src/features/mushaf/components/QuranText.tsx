@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { Direction } from '@/components/Direction';
 import { colors } from '@/lib/theme/tokens';
 import type { AyahRef, WordRef } from '@/quran/types';
-import { wordAt, wordsOfAyah } from '@/quran/words';
+import { withMarksInPlace, wordAt, wordsOfAyah } from '@/quran/words';
 import { rowHeightOf } from '../layout/metrics';
 import { textFont } from '../services/resources';
 
@@ -31,7 +31,7 @@ export function QuranText({ size = 24, testID, ...shown }: Props) {
         words.map(({ wordIndex, text }) => (
           // Phones clip ink that overhangs a Text, and the spaces make room for it.
           <Text key={wordIndex} allowFontScaling={false} accessibilityLanguage="ar" style={style}>
-            {`\u00A0${text}\u00A0`}
+            {`\u00A0${withMarksInPlace(text)}\u00A0`}
           </Text>
         ))}
     </Direction>

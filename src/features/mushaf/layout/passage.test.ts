@@ -86,8 +86,9 @@ describe('any passage, at any size and width', () => {
           let right = width;
           const area = touchAreas(line, width).find((it) => (right -= it.width) < x);
           const number = line.find((piece) => piece.kind === 'ayahNumber' && distance(piece) === 0);
+          // The ۞ that opens an ayah counts as its first word.
           const [nearest] = line
-            .filter(({ kind }) => kind === 'word')
+            .filter(({ kind }, index) => kind === 'word' || line[index - 1]?.kind === 'ayahNumber')
             .sort((a, b) => distance(a) - distance(b));
           expect([area.kind === 'ayahNumber', area.word]).toEqual([!!number, (number ?? nearest).word]);
         }
