@@ -19,7 +19,7 @@ function history({ passed = [], reviews = [], typed, failed }) {
   return {
     position: typed ? { ...at(typed), setBy: 'teacher' } : earned,
     toRepeat: failed ? range(failed) : null,
-    lastPassed,
+    recentPasses: ranges.slice(-2).reverse(),
     recentReviews: reviews.map(range),
     furthestPassed: ranges,
     memorizedToday: false,
@@ -34,7 +34,12 @@ test.each([
   ['it stops at the end of the surah', { passed: ['93:1-93:9'] }, '93:10-93:11'],
   ['a long ayah is taken whole', { passed: ['2:280-2:280'] }, '2:281-2:281'],
   ['a finished surah leads to the next', { passed: ['93:1-93:11'] }, '94:1-94:8'],
-  ['the last surah leads backwards', { passed: ['114:1-114:6'] }, '113:1-113:4'],
+  ['the last surah leads backwards', { passed: ['114:1-114:6'] }, '113:1-113:5'],
+  [
+    'a surah’s last ayah does not shrink the next portion',
+    { passed: ['114:1-114:6', '113:1-113:4', '113:5-113:5'] },
+    '112:1-112:4',
+  ],
   ['and on backwards', { passed: ['114:1-114:6', '113:1-113:5'] }, '112:1-112:4'],
   ['over surahs passed in one sitting', { passed: ['112:1-114:6'] }, '111:1-111:5'],
   ['a half-learnt next surah is not passed', { passed: ['114:1-114:3', '113:1-113:5'] }, '114:1-114:6'],
@@ -64,7 +69,10 @@ test.each([
 const anyAyah = fc.integer({ min: 0, max: TOTAL_AYAHS - 1 }).map(ayahFromOrdinal);
 const anyRange = fc
   .tuple(anyAyah, fc.nat(60))
-  .map(([start, more]) => ({ start, end: ayahFromOrdinal(Math.min(ayahOrdinal(start) + more, TOTAL_AYAHS - 1)) }))
+  .map(([start, more]) => ({
+    start,
+    end: ayahFromOrdinal(Math.min(ayahOrdinal(start) + more, TOTAL_AYAHS - 1)),
+  }))
   .filter(isValidRange)
   .map(written);
 

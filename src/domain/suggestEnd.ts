@@ -17,12 +17,15 @@ export function portionFrom(start: AyahRef, words: number, limit = endOfSurah(st
   return portion;
 }
 
-/** The same, but it stops at a surah's end when one is close by. */
-export function roundedPortionFrom(start: AyahRef, words: number, limit: AyahRef): AyahRange {
+/** The same, but it stops at a surah's end when one is within `slack` words. */
+export function roundedPortionFrom(
+  start: AyahRef,
+  words: number,
+  slack: number,
+  limit = endOfSurah(start),
+): AyahRange {
   const nearest = splitBySurah({ start, end: limit })
     .map(({ end }) => ({ start, end }))
     .reduce((best, range) => (misfit(range, words) < misfit(best, words) ? range : best));
-  return misfit(nearest, words) <= Math.max(words / 3, FIRST_PORTION_WORDS / 2)
-    ? nearest
-    : portionFrom(start, words, limit);
+  return misfit(nearest, words) <= slack ? nearest : portionFrom(start, words, limit);
 }

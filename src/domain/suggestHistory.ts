@@ -8,8 +8,8 @@ export interface History {
   position: Position;
   /** The latest memorization, if it failed and no position has been typed in since. */
   toRepeat: AyahRange | null;
-  lastPassed: AyahRange | null;
-  /** Newest first. */
+  /** Newest first, like the reviews. */
+  recentPasses: AyahRange[];
   recentReviews: AyahRange[];
   /** For each surah in which a passed memorization starts, the one that reaches furthest. */
   furthestPassed: AyahRange[];

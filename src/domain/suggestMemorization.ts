@@ -1,7 +1,7 @@
 import { nextAyah } from '@/quran/ayahs';
 import type { AyahRange, AyahRef } from '@/quran/types';
 import { countWords } from './range';
-import { FIRST_PORTION_WORDS, portionFrom } from './suggestEnd';
+import { FIRST_PORTION_WORDS, roundedPortionFrom } from './suggestEnd';
 import { endsSurah, memorizedEnds, type History } from './suggestHistory';
 
 const FIRST_AYAH = { surah: 1, ayah: 1 };
@@ -18,8 +18,18 @@ function nextStart(history: History): AyahRef {
   return next ?? FIRST_AYAH;
 }
 
-export const memorizationFrom = (start: AyahRef, { lastPassed }: History): AyahRange =>
-  portionFrom(start, lastPassed ? countWords(lastPassed) : FIRST_PORTION_WORDS);
+function portionWords({ recentPasses }: History): number {
+  const [last] = recentPasses;
+  if (!last) return FIRST_PORTION_WORDS;
+  // What was left of a surah says nothing of the child's pace, and would shrink every later portion.
+  const wasRemainder = last.start.ayah > 1 && endsSurah(last.end);
+  return wasRemainder ? Math.max(...recentPasses.map(countWords)) : countWords(last);
+}
+
+export function memorizationFrom(start: AyahRef, history: History): AyahRange {
+  const words = portionWords(history);
+  return roundedPortionFrom(start, words, words / 4);
+}
 
 export const suggestMemorization = (history: History): AyahRange =>
   history.toRepeat ?? memorizationFrom(nextStart(history), history);

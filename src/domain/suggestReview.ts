@@ -20,10 +20,11 @@ function limitFrom(start: AyahRef, history: History): AyahRef {
 export function reviewFrom(start: AyahRef, history: History): AyahRange {
   // The longest, since the last one may have been cut short where the memorized text ran out.
   const words = Math.max(0, ...history.recentReviews.map(countWords)) || FIRST_PORTION_WORDS;
-  return roundedPortionFrom(start, words, limitFrom(start, history));
+  const slack = Math.max(words / 3, FIRST_PORTION_WORDS / 2);
+  return roundedPortionFrom(start, words, slack, limitFrom(start, history));
 }
 
-function firstReview({ lastPassed, position: { surah, ayah, setBy } }: History): AyahRange {
+function firstReview({ recentPasses: [lastPassed], position: { surah, ayah, setBy } }: History): AyahRange {
   if (!lastPassed)
     return setBy === null ? wholeSurah(1) : { start: { surah, ayah: 1 }, end: { surah, ayah } };
   const { start, end } = lastPassed;

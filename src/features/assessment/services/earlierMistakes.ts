@@ -4,7 +4,7 @@ import { isAmong } from '@/lib/database/bulk';
 import type { Database } from '@/lib/database/localStore';
 import { marks, sessions } from '@/lib/database/schema';
 import type { AyahRange, AyahRef, WordRef } from '@/quran/types';
-import { RANGE_COLUMNS, rangeOf } from './sessionRange';
+import { RANGE_COLUMNS, rangeOf } from '@/lib/database/sessionRange';
 
 const FIRST_PAGE = 16;
 

@@ -31,7 +31,13 @@ const forgot = (ayah, wordIndex = 0) => ({ ...ayah, wordIndex, type: 'forgetting
 const hear = (studentId, type, range, marks = []) =>
   saveSession(
     store,
-    assessmentOf(studentId, { type, range, marks, ayahCount: countAyahs(range), wordCount: countWords(range) }),
+    assessmentOf(studentId, {
+      type,
+      range,
+      marks,
+      ayahCount: countAyahs(range),
+      wordCount: countWords(range),
+    }),
   );
 
 const historyOf = (id) => store.read(async (db) => readHistory(db, await findStudent(db, id)));
@@ -51,7 +57,7 @@ test("a history holds what the student's own sessions say", async () => {
   expect(await historyOf(id)).toMatchObject({
     position: { surah: 113, ayah: 5 },
     toRepeat: failed,
-    lastPassed: wholeSurah(113),
+    recentPasses: [wholeSurah(113), lastTwo],
     recentReviews: [wholeSurah(1), wholeSurah(114)],
     furthestPassed: [lastTwo],
     memorizedToday: true,
@@ -68,7 +74,9 @@ test('every query behind the suggestions seeks an index and sorts nothing', asyn
   await historyOf(id);
   const [file] = prepare.mock.contexts;
   const queries = prepare.mock.calls.map(([query]) => query);
-  const steps = queries.flatMap((query) => file.prepare(`explain query plan ${query}`).all()).map(({ detail }) => detail);
+  const steps = queries
+    .flatMap((query) => file.prepare(`explain query plan ${query}`).all())
+    .map(({ detail }) => detail);
   expect(steps.filter((step) => /SCAN sessions|TEMP B-TREE/.test(step))).toEqual([]);
   expect(steps).toContainEqual(expect.stringContaining('start_surah=?'));
 });
@@ -77,25 +85,37 @@ test('earlier mistakes are those of the last session that covered each ayah', as
   const first = ayahOrdinal({ surah: 110, ayah: 1 });
   const ayah = (offset) => ayahFromOrdinal(first + Math.min(offset, 22));
   const anyRange = (longest) =>
-    fc.tuple(fc.nat(22), fc.nat(longest)).map(([from, more]) => ({ start: ayah(from), end: ayah(from + more) }));
-  const anySession = fc.tuple(anyRange(3), fc.uniqueArray(fc.nat(45), { maxLength: 25, size: 'max' })).map(([range, words]) => ({
-    range,
-    marks: words.map((word) => forgot(ayah(word >> 1), word & 1)).filter((mark) => rangeContains(range, mark)),
-  }));
+    fc
+      .tuple(fc.nat(22), fc.nat(longest))
+      .map(([from, more]) => ({ start: ayah(from), end: ayah(from + more) }));
+  const anySession = fc
+    .tuple(anyRange(3), fc.uniqueArray(fc.nat(45), { maxLength: 25, size: 'max' }))
+    .map(([range, words]) => ({
+      range,
+      marks: words
+        .map((word) => forgot(ayah(word >> 1), word & 1))
+        .filter((mark) => rangeContains(range, mark)),
+    }));
   let found = 0;
   await fc.assert(
-    fc.asyncProperty(fc.array(anySession, { maxLength: 40, size: 'max' }), anyRange(22), async (sessions, range) => {
-      const id = await addStudent(store, 'Maryam');
-      for (const session of sessions) await hear(id, 'review', session.range, session.marks);
-      const expected = sessions.flatMap(({ marks }, index) =>
-        marks.filter(
-          (mark) => rangeContains(range, mark) && !sessions.slice(index + 1).some((later) => rangeContains(later.range, mark)),
-        ),
-      );
-      const words = await store.read((db) => readEarlierMistakes(db, id, range));
-      expect(words.map(wordKey).sort()).toEqual(expected.map(wordKey).sort());
-      found += words.length;
-    }),
+    fc.asyncProperty(
+      fc.array(anySession, { maxLength: 40, size: 'max' }),
+      anyRange(22),
+      async (sessions, range) => {
+        const id = await addStudent(store, 'Maryam');
+        for (const session of sessions) await hear(id, 'review', session.range, session.marks);
+        const expected = sessions.flatMap(({ marks }, index) =>
+          marks.filter(
+            (mark) =>
+              rangeContains(range, mark) &&
+              !sessions.slice(index + 1).some((later) => rangeContains(later.range, mark)),
+          ),
+        );
+        const words = await store.read((db) => readEarlierMistakes(db, id, range));
+        expect(words.map(wordKey).sort()).toEqual(expected.map(wordKey).sort());
+        found += words.length;
+      },
+    ),
     { seed: 1, numRuns: 15 },
   );
   expect(found).toBeGreaterThan(10);

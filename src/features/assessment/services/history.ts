@@ -7,15 +7,16 @@ import type { History } from '@/domain/suggestHistory';
 import type { Database } from '@/lib/database/localStore';
 import { sessions, type Student } from '@/lib/database/schema';
 import { SURAHS } from '@/quran/surahs';
-import { RANGE_COLUMNS, rangeOf } from './sessionRange';
+import { RANGE_COLUMNS, rangeOf } from '@/lib/database/sessionRange';
 
+const RECENT_PASSES = 2;
 const RECENT_REVIEWS = 3;
 const SURAH_NUMBERS = JSON.stringify(SURAHS.map(({ number }) => number));
 
 export const NO_HISTORY: History = {
   position: STARTING_POSITION,
   toRepeat: null,
-  lastPassed: null,
+  recentPasses: [],
   recentReviews: [],
   furthestPassed: [],
   memorizedToday: false,
@@ -48,12 +49,11 @@ export async function readHistory(db: Database, { id, position, stamps }: Studen
   const passed = and(ofType('memorization'), gte(sessions.score, PASS_SCORE));
   const [last] = await latest(db, ofType('memorization'));
   const failed = last && last.score < PASS_SCORE ? last : null;
-  const [lastPassed] = failed ? await latest(db, passed) : [last];
   const typedAt = position.setBy === 'teacher' ? (stamps.position ?? 0) : 0;
   return {
     position,
     toRepeat: failed && failed.createdAt >= typedAt ? rangeOf(failed) : null,
-    lastPassed: lastPassed ? rangeOf(lastPassed) : null,
+    recentPasses: (await latest(db, passed, RECENT_PASSES)).map(rangeOf),
     recentReviews: (await latest(db, ofType('review'), RECENT_REVIEWS)).map(rangeOf),
     furthestPassed: (await furthestFromEachSurah(db, passed)).map(rangeOf),
     memorizedToday: !!last && isToday(last.createdAt),

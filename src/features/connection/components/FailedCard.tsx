@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import type { Change } from '@/lib/database/changes';
+import { rangeOf } from '@/lib/database/sessionRange';
 import { useFormat } from '@/lib/i18n/format';
 import { isolated } from '@/lib/i18n/language';
 import type { FailedWork } from '@/sync/unsentWork';
@@ -43,7 +44,7 @@ export function FailedCard({
           <Text variant="strong">{studentName ? `${what} · ${isolated(studentName)}` : what}</Text>
           {change.kind === 'saveSession' && (
             <Text variant="small" color="muted">
-              {`${format.range({ start: { surah: change.session.startSurah, ayah: change.session.startAyah }, end: { surah: change.session.endSurah, ayah: change.session.endAyah } })} · ${t('mistakes', { count: change.marks.length })}`}
+              {`${format.range(rangeOf(change.session))} · ${t('mistakes', { count: change.marks.length })}`}
             </Text>
           )}
           <Text variant="small" color="muted">

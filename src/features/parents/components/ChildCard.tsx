@@ -8,7 +8,7 @@ import { ScoreBadge } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
-import { rangeOf } from '@/features/assessment/services/sessionRange';
+import { rangeOf } from '@/lib/database/sessionRange';
 import { useFormat } from '@/lib/i18n/format';
 import { isolated } from '@/lib/i18n/language';
 import { colors } from '@/lib/theme/tokens';

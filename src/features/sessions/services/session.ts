@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { rangeOf } from '@/features/assessment/services/sessionRange';
+import { rangeOf } from '@/lib/database/sessionRange';
 import type { Database } from '@/lib/database/localStore';
 import { comments, marks, sessions, students } from '@/lib/database/schema';
 import { isWord } from '@/quran/ayahs';

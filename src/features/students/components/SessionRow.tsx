@@ -7,7 +7,7 @@ import { IconDisc } from '@/components/Icon';
 import { ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { rangeOf } from '@/features/assessment/services/sessionRange';
+import { rangeOf } from '@/lib/database/sessionRange';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
 import { SyncBadge } from '@/features/connection/components/SyncBadge';
 import { SyncState } from '@/features/connection/components/SyncState';

@@ -1,5 +1,5 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { RANGE_COLUMNS } from '@/features/assessment/services/sessionRange';
+import { RANGE_COLUMNS } from '@/lib/database/sessionRange';
 import type { Database } from '@/lib/database/localStore';
 import { comments, sessions, type Session } from '@/lib/database/schema';
 import { failureOf, syncStateOf } from '@/sync/unsentWork';
