@@ -25,7 +25,7 @@ test('acceptance 02: a new student appears at 1:1 with no score', async ({ page,
   await expect(shown(page, t('students:empty.title'))).toBeVisible();
   await look(page, 'roster-empty');
 
-  await button(page, t('students:add')).tap();
+  await button(page.getByTestId('roster'), t('students:add')).tap();
   const name = field(page, t('students:profile.name'));
   await expect(page.getByRole('dialog').getByRole('textbox')).toHaveCount(1);
   await name.fill('   ');
@@ -75,6 +75,7 @@ test('a class is added offline in one sitting, and found by any usual spelling',
     await page.keyboard.press('Enter');
   }
   await expect(page.getByRole('dialog')).toContainText(LONGEST);
+  await expect(page.getByTestId('heard-today')).toContainText('4');
   await name.fill('فاطمه');
   await expect(shown(page, t('students:nameTaken'))).toBeVisible();
   await look(page, 'add-another-student');
@@ -213,7 +214,7 @@ test('a deleted student leaves the open screens of a second phone and of a paren
   await look(home, 'student-gone');
 });
 
-test('a class that has not arrived is not called empty, and then scrolls to its end @en', async ({
+test('a class that has not arrived is not called empty, and can then be searched and scrolled @en', async ({
   page,
   t,
   locale,
@@ -227,6 +228,16 @@ test('a class that has not arrived is not called empty, and then scrolls to its 
   await expect(shown(page, t('students:empty.title'))).toHaveCount(0);
   serverAnswers.resolve();
   await expect(page.getByTestId('heard-today')).toHaveText('0 of 12');
+
+  // The list shrinks and grows faster than it can be drawn.
+  const search = field(page, t('students:search'));
+  await search.focus();
+  for (const delay of [0, 10, 30, 60])
+    for (const key of ['z', 'Backspace', 'y', 'Backspace']) await page.keyboard.press(key, { delay });
+  await search.fill('zaynab');
+  await openStudent(page, 'Zaynab');
+  await goBack(page, t);
+  await expect(search).toHaveValue('');
 
   async function scrollUntilInView(target) {
     await page.mouse.move(195, 500);

@@ -17,7 +17,7 @@ export const openSessionTab = (page, t, name) =>
 
 /** From the roster to the new student's screen. */
 export async function addStudent(page, t, name) {
-  await button(page, t('students:add')).tap();
+  await page.getByTestId('add-student').tap();
   await field(page, t('students:profile.name')).fill(name);
   await button(page, t('save')).tap();
   await expect(page.getByTestId('student-detail')).toBeVisible();

@@ -36,7 +36,7 @@ test('the splash screen stays while the database opens', async () => {
 test('a sheet or a dialog opened over the keyboard puts it away, and the sheet then asks for its own', async () => {
   const { t } = await renderApp();
   await showKeyboard();
-  await press(t('students:add'));
+  await fireEvent.press(await screen.findByTestId('add-student'));
   const name = await screen.findByLabelText(t('students:profile.name'));
   expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
   expect(name).toHaveProp('autoFocus', false);
@@ -66,7 +66,7 @@ test('back leaves the screen in front, and not a sheet that it covers', async ()
   }
   const { t } = await renderApp({ fill, pushGateway });
   await screen.findByText('Maryam');
-  await press(t('students:add'));
+  await fireEvent.press(await screen.findByTestId('add-student'));
   await fireEvent.changeText(await screen.findByLabelText(t('students:profile.name')), 'Yusuf');
   await act(async () => pushGateway.phone.open({ title: '', data }));
   await screen.findByTestId('session-detail');

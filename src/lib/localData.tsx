@@ -11,6 +11,9 @@ import type { Database, LocalStore } from './database/localStore';
 
 const StoreContext = createContext<LocalStore | null>(null);
 
+/** True around a screen that has lost the focus to a sheet, and is still in view. */
+export const SeenBehindSheet = createContext(false);
+
 // Long enough that the roster keeps its rows and its place under the longest assessment.
 const KEPT_MS = 3 * 60 * 60 * 1000;
 
@@ -47,6 +50,7 @@ export function useLocalQuery<T>(
   options?: Pick<UseQueryOptions<T>, 'enabled' | 'gcTime' | 'staleTime' | 'placeholderData'>,
 ) {
   const store = useLocalStore();
-  const subscribed = useIsFocused();
+  const seenBehindSheet = use(SeenBehindSheet);
+  const subscribed = useIsFocused() || seenBehindSheet;
   return useQuery({ queryKey, queryFn: () => store.read(query), subscribed, ...options });
 }

@@ -31,7 +31,7 @@ async function hearMaryam(store) {
 test('a teacher adds students, edits a profile and deletes a student, and a failed write loses no text', async () => {
   const { store, t } = await renderApp();
   const run = (statement) => act(() => store.write((db) => db.run(statement)));
-  await press(t('students:add'));
+  await fireEvent.press(await screen.findByTestId('add-student'));
   await type(t('students:profile.name'), 'Yusuf');
   await run(sql`create trigger full before insert on students begin select raise(fail, 'disk full'); end`);
   await press(t('students:addAnother'));
@@ -64,7 +64,7 @@ test('an unread reply leads a teacher to its comment, and the session can be edi
   const { store, t } = await renderApp({ fill: hearMaryam });
   expect(await screen.findByTestId('unread-replies')).toHaveTextContent('1');
   expect(screen.getByTestId('heard-today')).toHaveTextContent('1 of 1');
-  await press(/^Maryam.*2:20.*Score 75/);
+  await press(/Maryam.*2:20.*Score 75/);
   await fireEvent.press(await screen.findByTestId('session-row'));
   await screen.findByText('Thank you');
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -9,8 +10,9 @@ import { useSyncStatus } from '@/sync/SyncProvider';
 import { ScrollingTab } from './ScrollingTab';
 
 /** Until the server has answered once, an empty store does not mean an empty class. */
-export function NoStudents({ onAdd }: { onAdd: () => void }) {
+export function NoStudents() {
   const { t } = useTranslation('students');
+  const navigation = useNavigation();
   const state = useSyncStatus(({ hasPulled, online, signIn }) => {
     if (hasPulled) return 'empty';
     return online && signIn === 'valid' ? 'arriving' : 'unreached';
@@ -29,7 +31,7 @@ export function NoStudents({ onAdd }: { onAdd: () => void }) {
           title={t(`${state}.title`)}
           hint={t(`${state}.hint`)}
         >
-          <Button icon="add" label={t('add')} onPress={onAdd} />
+          <Button icon="add" label={t('add')} onPress={() => navigation.navigate('AddStudent')} />
         </EmptyState>
       )}
     </ScrollingTab>

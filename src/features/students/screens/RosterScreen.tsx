@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Loaded } from '@/components/Loaded';
@@ -29,16 +28,12 @@ function Masthead() {
 }
 
 export function RosterScreen() {
-  const navigation = useNavigation();
   const query = useRoster();
-  const add = () => navigation.navigate('AddStudent');
   return (
     <Screen testID="roster" scroll={false} header={<Masthead />}>
       <ResumeDraftPrompt />
       <Loaded query={query}>
-        {(roster) =>
-          roster.length > 0 ? <Roster roster={roster} onAdd={add} /> : <NoStudents onAdd={add} />
-        }
+        {(roster) => (roster.length > 0 ? <Roster roster={roster} /> : <NoStudents />)}
       </Loaded>
     </Screen>
   );
