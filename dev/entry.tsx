@@ -5,6 +5,7 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { App } from '@/app/App';
+import { useSettings } from '@/lib/settings';
 import { createFakePushGateway, type FakePhone, type Message } from './fake-push-gateway';
 
 declare global {
@@ -30,6 +31,7 @@ async function deliver() {
   return waiting;
 }
 
-Object.assign(globalThis, { fakePush: Object.assign(phone, { deliver }) });
+// Screenshots change the text size through the settings.
+Object.assign(globalThis, { fakePush: Object.assign(phone, { deliver }), settings: useSettings });
 
 registerRootComponent(() => <App pushGateway={gateway} />);

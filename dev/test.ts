@@ -13,6 +13,7 @@ async function check(command: string, ...args: string[]) {
 runScript(async () => {
   await check('eslint', '--max-warnings=0');
   await check('tsc');
+  await check('knip');
   const faults = bundleFaults(await exportApp('phones', ['android', 'ios']));
   if (faults.length > 0) throw new Error(`The phone bundles cannot be released:\n${faults.join('\n')}`);
   await check('tsx', 'dev/with-test-server.ts', 'jest', '--maxWorkers=100%');

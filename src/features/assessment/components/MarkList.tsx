@@ -21,7 +21,7 @@ interface Props {
   footer?: ReactNode;
 }
 
-export const MarkRow = memo(function MarkRow({ mark, onPress }: { mark: Mark; onPress: Props['onPress'] }) {
+const MarkRow = memo(function MarkRow({ mark, onPress }: { mark: Mark; onPress: Props['onPress'] }) {
   const { t } = useTranslation('assessment');
   const type = t(`errorType.${mark.type}`);
   const place = t('ayahOfSurah', { surah: useFormat().surah(mark.surah), ayah: mark.ayah });

@@ -8,6 +8,7 @@ import { Segments } from '@/components/Segments';
 import { SESSION_TYPES, type SessionType } from '@/domain/kinds';
 import { isValidRange, wholeSurah } from '@/domain/range';
 import type { History } from '@/domain/suggestHistory';
+import { MushafWarmUp } from '@/features/mushaf/components/MushafWarmUp';
 import type { AyahRange } from '@/quran/types';
 import { useSetupForm, type Preset } from '../hooks/useSetupForm';
 import { asTyped, typedRange } from '../services/setupForm';
@@ -88,6 +89,7 @@ export function SetupForm({ header, history, preset, onStart, children }: Props)
       <Section label={`3 · ${t('setup.summary')}`}>
         <RangeSummary range={range} />
       </Section>
+      <MushafWarmUp />
     </Screen>
   );
 }
