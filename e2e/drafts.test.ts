@@ -1,5 +1,13 @@
 import { button, expect, field, test } from './support/app';
-import { answer, expectScore, finish, markWord, openTrial, pickSurah, startAssessment } from './support/assessment';
+import {
+  answer,
+  expectScore,
+  finish,
+  markWord,
+  openTrial,
+  pickSurah,
+  startAssessment,
+} from './support/assessment';
 import { look } from './support/look';
 
 /** Waits until SQLite's files hold the text and its transaction has ended, without the app's help. */
@@ -12,7 +20,9 @@ async function onDisk(page, text) {
       }
       return contents(await navigator.storage.getDirectory());
     });
-  await expect.poll(() => read().then((files) => files.includes(text) && !files.includes('-journal'))).toBe(true);
+  await expect
+    .poll(() => read().then((files) => files.includes(text) && !files.includes('-journal')))
+    .toBe(true);
 }
 
 test('an assessment survives being killed at each step @ar', async ({ page, t }) => {

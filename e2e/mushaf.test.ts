@@ -1,16 +1,13 @@
-import { tajweedColors } from '@/lib/theme/tokens';
 import { wordAt } from '@/quran/words';
-import { darkestAt, decodePixels } from '../dev/pixels';
+import { darkestAt } from '../dev/pixels';
 import { button, expect, shown, test } from './support/app';
 import { markWord, openTrial, pickSurah, startAssessment } from './support/assessment';
 import { look } from './support/look';
+import { drift, finger, mushaf, offsetOf, photograph, rulesIn } from './support/mushaf';
 
 const INK = 128;
 const PAPER = 235;
 
-const mushaf = (page) => page.getByTestId('mushaf');
-const offsetOf = (page) => mushaf(page).evaluate((scroller) => scroller.scrollTop);
-const photograph = async (element) => decodePixels(await element.screenshot());
 const scrollTo = (page, top) =>
   mushaf(page).evaluate((scroller, to) => scroller.scrollTo({ y: to, animated: false }), top);
 
@@ -25,19 +22,6 @@ const inkIn = (pixels) => placesWhere(pixels, (x, y) => darkestAt(pixels, x, y) 
 const expectInk = (element) =>
   expect.poll(async () => inkIn(await photograph(element)).length).toBeGreaterThan(30);
 
-/** The browser shows a canvas's colours a little stronger than they are, so each pixel goes to the nearest. */
-function rulesIn({ data }) {
-  const rules = new Set();
-  for (let at = 0; at < data.length; at += 4) {
-    const pixel = [data[at], data[at + 1], data[at + 2]];
-    if (Math.min(...pixel) > 60 || Math.max(...pixel) - Math.min(...pixel) < 90) continue;
-    const distance = ([, hex]) =>
-      Math.hypot(...pixel.map((it, n) => it - Buffer.from(hex.slice(1), 'hex')[n]));
-    rules.add(Object.entries(tajweedColors).sort((a, b) => distance(a) - distance(b))[0][0]);
-  }
-  return [...rules].sort();
-}
-
 const wordsOnTop = (page) =>
   mushaf(page).evaluate((scroller) => {
     const { top } = scroller.getBoundingClientRect();
@@ -46,16 +30,7 @@ const wordsOnTop = (page) =>
       .map((word) => word.dataset.testid);
   });
 
-/** Counted in frames, since a busy machine may draw none in a given time. */
-async function expectStill(page) {
-  const moved = await mushaf(page).evaluate(async (scroller) => {
-    const offsets = [];
-    while (offsets.length < 45)
-      offsets.push(await new Promise(requestAnimationFrame).then(() => scroller.scrollTop));
-    return offsets.at(-1) - offsets[5];
-  });
-  expect(moved).toBe(0);
-}
+const expectStill = async (page) => expect(await drift(page)).toBe(0);
 
 async function chooseTextSize(page, t, size) {
   await button(page, t('assessment:tools.textSize')).tap();
@@ -128,12 +103,12 @@ test('auto-scroll stops under a finger and a sheet, goes on from there, and says
   const expectMoving = async () =>
     expect.poll(() => offsetOf(page)).toBeGreaterThan((await offsetOf(page)) + 2);
 
-  const finger = await page.context().newCDPSession(page);
+  const touch = await finger(page);
   const heading = await page.getByTestId('surah-heading-67').boundingBox();
   const onBasmala = { x: 195, y: heading.y + 2 * heading.height - 24 };
-  await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [onBasmala] });
+  await touch.down(onBasmala);
   await expectStill(page);
-  await finger.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await touch.cancel();
   await expectMoving();
 
   const word = await page.getByTestId('word-67-3-1').boundingBox();

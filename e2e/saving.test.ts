@@ -9,7 +9,10 @@ const NAME = 'Sample Student A';
 // Whole, so that a time of day such as 12:20 is not taken for it.
 const position = (text) => new RegExp(`(?<!\\d)${text}(?!\\d)`);
 
-test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and not at 40', async ({ page, t }) => {
+test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and not at 40', async ({
+  page,
+  t,
+}) => {
   const { client } = await openAs(page, t, 'teacher');
   await addStudent(page, t, NAME);
   const detail = page.getByTestId('student-detail');
@@ -54,7 +57,10 @@ test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and
   ]);
 });
 
-test('memorization then review, three marks each, take 20 taps from roster to roster @ar', async ({ page, t }) => {
+test('memorization then review, three marks each, take 20 taps from roster to roster @ar', async ({
+  page,
+  t,
+}) => {
   await openAs(page, t, 'teacher');
   await addStudent(page, t, NAME);
   await goBack(page, t);

@@ -13,7 +13,10 @@ test('acceptance 03: 2:300–2:5 gets inline errors, and Start stays disabled', 
   await chooseAyah(page, t, 'start', '2:300');
   await chooseAyah(page, t, 'end', '2:5');
   const outside = t('assessment:problem.ayahOutsideSurah', { surah: baqarah(), ayahCount: 285 });
-  await expect(page.getByTestId('setup').getByRole('alert')).toHaveText([outside, t('assessment:problem.startAfterEnd')]);
+  await expect(page.getByTestId('setup').getByRole('alert')).toHaveText([
+    outside,
+    t('assessment:problem.startAfterEnd'),
+  ]);
   await expect(start).toBeDisabled();
   await look(page, 'setup-refused');
 
@@ -45,7 +48,11 @@ test('a passage is chosen by search, carried ends and one-tap ends', async ({ pa
 
   await page.getByTestId('start-ayah').fill('٢٠');
   await expect(endAyah).toHaveValue('21');
-  for (const [end, ayah] of [['page', '23'], ['thumn', '24'], ['surah', '285']]) {
+  for (const [end, ayah] of [
+    ['page', '23'],
+    ['thumn', '24'],
+    ['surah', '285'],
+  ]) {
     const chip = page.getByRole('radio', { name: t(`assessment:setup.ends.${end}`) });
     await chip.tap();
     await expect(endAyah).toHaveValue(ayah);
@@ -55,7 +62,9 @@ test('a passage is chosen by search, carried ends and one-tap ends', async ({ pa
   await endAyah.fill('286');
   await expect(page.getByTestId('end').getByRole('alert')).toContainText('285');
   await chooseAyah(page, t, 'end', '12:1');
-  await expect(shown(page, t('assessment:problem.tooManySurahs', { limit: 10, surahCount: 11 }))).toBeVisible();
+  await expect(
+    shown(page, t('assessment:problem.tooManySurahs', { limit: 10, surahCount: 11 })),
+  ).toBeVisible();
   await expect(button(page, t('assessment:setup.begin'))).toBeDisabled();
 
   await chooseAyah(page, t, 'start', '67:31');

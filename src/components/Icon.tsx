@@ -5,7 +5,7 @@ import { colors, tones, type Tone } from '@/lib/theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-const POINTS_SIDEWAYS = /^(arrow-(back|forward|undo)|chevron-(back|forward)|send|log-out|list)/;
+const POINTS_SIDEWAYS = /^(arrow-(back|forward)|chevron-(back|forward)|send|log-out|list)/;
 const mirrored = { transform: [{ scaleX: -1 }] };
 
 export function Icon({

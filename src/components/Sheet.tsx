@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } f
 import { createContext, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type LayoutChangeEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackKey } from './useBackKey';
 import { useKeyboardDismissal } from './useKeyboardDismissal';
 
@@ -20,7 +20,8 @@ interface Props {
 export const InsideSheet = createContext(false);
 
 const HANDLE_HEIGHT = 24;
-const TALL = ['88%'];
+const TALL_SHARE = 0.88;
+const TALL = [`${100 * TALL_SHARE}%`];
 const QUICK = { duration: 160 };
 
 const Handle = () => (
@@ -38,6 +39,8 @@ const Background = ({ style }: BottomSheetBackgroundProps) => (
 export function Sheet({ label, onClose, tall, onHeight, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // Until the library has measured itself a list would be as tall as all its rows, and could not scroll.
+  const maxHeight = useSafeAreaFrame().height * TALL_SHARE;
   const sheet = useRef<BottomSheet>(null);
   useBackKey(onClose);
   useKeyboardDismissal();
@@ -79,7 +82,9 @@ export function Sheet({ label, onClose, tall, onHeight, children }: Props) {
       >
         <InsideSheet value>
           {tall ? (
-            <View className="w-full max-w-column flex-1 gap-3 self-center px-gutter">{children}</View>
+            <View className="w-full max-w-column flex-1 gap-3 self-center px-gutter" style={{ maxHeight }}>
+              {children}
+            </View>
           ) : (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View

@@ -15,7 +15,7 @@ export function showToast(text: string, icon: IconName = 'checkmark-circle-outli
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-/** At the top, where neither the keyboard nor a thumb covers it. Touches pass through. */
+/** Over the title, where it hides no work and no keyboard covers it. Touches pass through. */
 export function ToastHost() {
   const toast = useToast();
   const insets = useSafeAreaInsets();
@@ -28,7 +28,7 @@ export function ToastHost() {
   return (
     <View
       className="absolute w-full items-center px-gutter"
-      style={{ top: insets.top + 104, pointerEvents: 'none' }}
+      style={{ top: insets.top + 8, pointerEvents: 'none' }}
     >
       <View
         role="status"

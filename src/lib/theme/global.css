@@ -11,3 +11,6 @@
 input {
   line-height: 1.75 !important;
 }
+input::placeholder {
+  overflow: visible;
+}

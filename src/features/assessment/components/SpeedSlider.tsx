@@ -57,7 +57,7 @@ export function SpeedSlider() {
       onResponderMove={follow}
       onResponderRelease={() => setUnderFinger(null)}
       onResponderTerminate={() => setUnderFinger(null)}
-      className="h-touch flex-1 justify-center"
+      className="h-touch flex-1 justify-center web:touch-none"
     >
       {/* Touches must land on the slider itself, since locationX is measured from what was touched. */}
       <View className="flex-row items-center" style={{ pointerEvents: 'none' }}>

@@ -21,11 +21,10 @@ export function SurahRow({ surah: { number, ayahCount }, current, markCount, onP
   const name = useFormat().surah(number);
   const inPassage = markCount !== undefined;
   const detail = inPassage ? t('surahs.inPassage') : t('ayahs', { count: ayahCount });
-  const mistakes = markCount ? t('mistakes', { count: markCount }) : '';
   return (
     <View className="py-0.5" style={{ height: SURAH_ROW_HEIGHT }}>
       <Touchable
-        aria-label={[`${number} ${name}`, detail, mistakes].filter(Boolean).join(' · ')}
+        namedByContent
         testID={`surah-${number}`}
         onPress={() => onPress(number)}
         className={`flex-1 flex-row items-center gap-3 rounded-control px-2.5 ${
@@ -49,7 +48,15 @@ export function SurahRow({ surah: { number, ayahCount }, current, markCount, onP
             {detail}
           </Text>
         </View>
-        {!!markCount && <Pill text={String(markCount)} icon="flag" tone="danger" />}
+        {!!markCount && (
+          <Pill
+            role="img"
+            aria-label={t('mistakes', { count: markCount })}
+            text={String(markCount)}
+            icon="flag"
+            tone="danger"
+          />
+        )}
       </Touchable>
     </View>
   );

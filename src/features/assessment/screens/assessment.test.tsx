@@ -32,9 +32,11 @@ function backButton() {
 
 test('a student is assessed and saved, and a failing SQLite write loses nothing', async () => {
   const { store, t } = await renderApp({
-    fill: async (store) => updateStudent(store, await addStudent(store, 'Maryam'), { position: { surah: 92, ayah: 21 } }),
+    fill: async (store) =>
+      updateStudent(store, await addStudent(store, 'Maryam'), { position: { surah: 92, ayah: 21 } }),
   });
-  const failWrites = (failing) => act(() => store.read((db) => db.run(sql.raw(`pragma query_only = ${failing}`))));
+  const failWrites = (failing) =>
+    act(() => store.read((db) => db.run(sql.raw(`pragma query_only = ${failing}`))));
   const rows = (table) => act(() => store.read((db) => db.select().from(table)));
 
   await press(t('students:assess', { name: 'Maryam' }));
@@ -83,12 +85,17 @@ test('a draft is resumed in Arabic, and the back button closes what is on top be
   expect(screen.queryByTestId('type-tajweed')).toBeNull();
 
   await press(t('assessment:surahs.title'));
-  await screen.findByTestId('surah-67');
+  // The drawer shows itself to screen readers through an animated prop, which Jest does not apply.
+  const surahRow = () => screen.queryByTestId('surah-67', { includeHiddenElements: true });
+  await waitFor(() => expect(surahRow()).not.toBeNull());
   await goBack();
+  await waitFor(() => expect(surahRow()).toBeNull());
 
   await press(t('assessment:tools.startScroll'));
   await press(t('assessment:tools.stopScroll'));
-  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   expect(useSettings.getState().scrollSpeed).toBe(3);
 
   expect(screen.queryByTestId('dialog')).toBeNull();

@@ -9,7 +9,18 @@ import { purgeUnlisted } from '@/sync/purge';
 import { listFailedWork } from '@/sync/unsentWork';
 import { addStudent } from '@/sync/writes';
 import { readDraft, readDraftsToOffer } from '../services/drafts';
-import { changeRange, editDraft, markWord, newDraft, noteLostByUndo, removeMark, resumeAssessment, scoreOfDraft, undo, useAssessment } from './assessment';
+import {
+  changeRange,
+  editDraft,
+  markWord,
+  newDraft,
+  noteLostByUndo,
+  removeMark,
+  resumeAssessment,
+  scoreOfDraft,
+  undo,
+  useAssessment,
+} from './assessment';
 import { keepDraft } from './draftKeeper';
 import { discardAssessment, saveAssessment, setAssessmentAside } from './endings';
 
@@ -92,7 +103,8 @@ test('while SQLite fails the assessment goes on, says so, and catches up afterwa
   await failWrites(true);
   markWord(word(3), 'tajweed');
   expect(await storedAfter(1)).toBeNull();
-  for (const end of [saveAssessment, setAssessmentAside, discardAssessment]) await expect(end(store)).rejects.toThrow();
+  for (const end of [saveAssessment, setAssessmentAside, discardAssessment])
+    await expect(end(store)).rejects.toThrow();
   expect(useAssessment.getState()).toMatchObject({ stage: 'running', draftFailed: true });
 
   await failWrites(false);
