@@ -24,8 +24,8 @@ export const sessions = {
     },
   },
   ar: {
-    title: 'الجلسة',
-    tabs: { label: 'تفاصيل الجلسة', summary: 'الملخّص', mushaf: 'المصحف', comments: 'التعليقات' },
+    title: 'التسميع',
+    tabs: { label: 'تفاصيل التسميع', summary: 'الملخّص', mushaf: 'المصحف', comments: 'التعليقات' },
     ayahCount: 'الآيات',
     feedback: {
       title: 'ملاحظات المعلّم',
@@ -38,13 +38,13 @@ export const sessions = {
       next: 'الخطأ التالي',
       place: 'الخطأ {{number}} من {{total}} · {{position}}',
     },
-    note: 'ملاحظة الجلسة',
+    note: 'ملاحظة التسميع',
     remove: {
-      action: 'حذف الجلسة',
-      title: 'هل تحذف هذه الجلسة؟',
-      hint: 'تُحذف معها الأخطاء والملاحظات والتعليقات، وتختفي عند أولياء الأمر أيضًا.',
+      action: 'حذف التسميع',
+      title: 'هل تحذف هذا التسميع؟',
+      hint: 'تُحذف معه الأخطاء والملاحظات والتعليقات، ويختفي عند أولياء الأمور أيضًا.',
       positionGoesBack: 'يعود موضع الحفظ إلى {{position}}.',
-      done: 'حُذفت الجلسة',
+      done: 'حُذف التسميع',
     },
   },
 } as const;

@@ -46,8 +46,8 @@ export const settings = {
         text: 'King Fahd Glorious Quran Printing Complex, Madinah.',
       },
       tajweed: {
-        title: 'Tajweed colours',
-        text: 'Midad derives them by rule from the text’s own signs. No scholar has reviewed the colouring.',
+        title: 'Tajweed colors',
+        text: 'Midad derives them by rule from the text’s own signs. No scholar has reviewed the coloring.',
       },
       typeface: { title: 'Interface font', text: 'Readex Pro, under the SIL Open Font License.' },
       version: 'Midad, version {{version}}',
@@ -79,9 +79,9 @@ export const settings = {
     deletion: {
       action: 'حذف الحساب',
       title: 'لا رجعة في هذا الحذف',
-      teacher: 'تُحذف مع حسابك سجلّات طلابك وجلساتهم كلها، ولن يراها أولياء أمورهم بعد ذلك.',
+      teacher: 'تُحذف مع حسابك سجلّات طلابك وتسميعاتهم كلها، ولن يراها أولياء أمورهم بعد ذلك.',
       parent: 'تُحذف مع حسابك تعليقاتك وارتباطك بأبنائك، وتبقى سجلّاتهم عند المعلّم.',
-      lost: { students: 'الطلاب', sessions: 'الجلسات', links: 'الارتباطات', comments: 'التعليقات' },
+      lost: { students: 'الطلاب', sessions: 'التسميعات', links: 'الارتباطات', comments: 'التعليقات' },
       partial: 'لم تصل كل بياناتك إلى هذا الجهاز بعد، فقد يكون العدد أكبر.',
       word: 'حذف',
       confirm: 'اكتب «{{word}}» للتأكيد',
