@@ -17,7 +17,6 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
   jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
 );
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const emit = (name, event = {}) => act(async () => DeviceEventEmitter.emit(name, event));
 const showKeyboard = () => emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 240 } });
 const hideKeyboard = () => emit('keyboardDidHide', { endCoordinates: { screenY: 640, height: 0 } });
