@@ -31,7 +31,9 @@ test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and
 
   // The failed passage comes again, with its mistakes outlined and not counted.
   await button(page, t('students:newAssessment')).tap();
-  await startAssessment(page, t, { type: 'memorization' });
+  await page.getByRole('tab', { name: t('assessment:setup.memorization') }).tap();
+  await expect(page.getByTestId('range-summary')).toContainText(t('assessment:setup.repeat'));
+  await startAssessment(page, t);
   await expect(page.getByTestId(/^earlier-/)).toHaveCount(11);
   await expectScore(page, t, 100, 'excellent');
   for (const word of ['2-15-1', '2-16-4', '2-17-0']) await markWord(page, t, word, 'forgetting');

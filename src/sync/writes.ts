@@ -9,7 +9,15 @@ import { gradeOf, scoreOf } from '@/domain/score';
 import { isAmong } from '@/lib/database/bulk';
 import type { Change, ProfileFields, SessionFields, StudentFields } from '@/lib/database/changes';
 import type { Database, LocalStore } from '@/lib/database/localStore';
-import { comments, drafts, outbox, parentLinks, profile, type Session } from '@/lib/database/schema';
+import {
+  comments,
+  drafts,
+  outbox,
+  parentLinks,
+  profile,
+  sessions,
+  type Session,
+} from '@/lib/database/schema';
 import type { AyahRange, AyahRef } from '@/quran/types';
 import { findSession, findStudent } from './applyChange';
 import { dropEntries, entriesWhere, recordChange } from './outbox';
@@ -202,6 +210,17 @@ export const markSessionRead = (store: LocalStore, sessionId: string, seenCommen
     if (!session || (!session.unread && unread.length === 0)) return;
     const commentIds = unread.map(({ id }) => id);
     await recordChange(db, { kind: 'markRead', studentId: session.studentId, sessionId, commentIds });
+  });
+
+/** Marks every session of a child as read. Their comments stay unread. */
+export const markHistoryRead = (store: LocalStore, studentId: string) =>
+  store.write(async (db) => {
+    const unread = await db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(and(eq(sessions.studentId, studentId), eq(sessions.unread, true)));
+    for (const { id } of unread)
+      await recordChange(db, { kind: 'markRead', studentId, sessionId: id, commentIds: [] });
   });
 
 export const revokeLink = (store: LocalStore, linkId: string) =>

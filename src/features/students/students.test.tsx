@@ -1,7 +1,7 @@
 import { renderApp } from '../../../dev/jest/render-app';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
-import { comments, sessions, students } from '@/lib/database/schema';
+import { comments, outbox, sessions, students } from '@/lib/database/schema';
 import { addStudent, saveSession, updateStudent } from '@/sync/writes';
 import { assessmentOf } from '../../../dev/sync/fixtures';
 
@@ -26,6 +26,7 @@ async function hearMaryam(store) {
     createdAt: 1,
   };
   await store.write((db) => db.insert(comments).values({ ...comment, unread: true }));
+  return studentId;
 }
 
 test('a teacher adds students, edits a profile and deletes a student, and a failed write loses no text', async () => {
@@ -83,6 +84,40 @@ test('an unread reply leads a teacher to its comment, and the session can be edi
   await answer(t('sessions:remove.action'));
   await screen.findByText(t('students:history.empty'));
   await screen.findByText(/1:1/);
+});
+
+test('a class narrows to those still to hear, or with a reply, until none is left', async () => {
+  const others = ['Adam', 'Bilal', 'Hind', 'Yusuf'];
+  const { store } = await renderApp({
+    async fill(prepared) {
+      await hearMaryam(prepared);
+      for (const name of others) await addStudent(prepared, name);
+    },
+  });
+  const show = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
+  const listed = () => [...others, 'Maryam'].filter((name) => screen.queryByText(name));
+  await show('Still to hear');
+  expect(listed()).toEqual(others);
+  await show('Unread replies');
+  expect(listed()).toEqual(['Maryam']);
+  await act(() => store.write((db) => db.update(comments).set({ unread: false })));
+  await waitFor(() => expect(listed()).toHaveLength(5));
+});
+
+test('a parent clears a long unread history in one tap, and its comments stay unread', async () => {
+  const { store, t } = await renderApp({
+    role: 'parent',
+    async fill(prepared) {
+      const studentId = await hearMaryam(prepared);
+      for (let more = 0; more < 3; more++) await saveSession(prepared, assessmentOf(studentId));
+      await prepared.write((db) => db.update(sessions).set({ unread: true }));
+    },
+  });
+  await fireEvent.press(await screen.findByText(/Maryam/));
+  await press(t('students:history.markRead'));
+  await waitFor(() => expect(screen.getByTestId('unread-badge')).toHaveTextContent('1 new'));
+  const queued = (await rows(store, outbox)).filter(({ change }) => change.kind === 'markRead');
+  expect(queued).toHaveLength(4);
 });
 
 test('a parent reads everything and can change nothing, until the child leaves the phone', async () => {

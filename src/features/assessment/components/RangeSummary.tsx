@@ -26,7 +26,7 @@ function Counts({ range }: { range: AyahRange }) {
   );
 }
 
-export function RangeSummary({ range }: { range: AyahRange }) {
+export function RangeSummary({ range, isRepeat }: { range: AyahRange; isRepeat: boolean }) {
   const { t } = useTranslation('assessment');
   const valid = isValidRange(range);
   return (
@@ -38,6 +38,11 @@ export function RangeSummary({ range }: { range: AyahRange }) {
       <IconDisc name="book-outline" tone={valid ? 'brand' : 'neutral'} />
       <View testID="range-summary" className="flex-1">
         {valid ? <Counts range={range} /> : <Text color="slate">{t('setup.fixRange')}</Text>}
+        {isRepeat && (
+          <Text variant="small" medium color="warning">
+            {t('setup.repeat')}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { SESSION_TYPES, type SessionType } from '@/domain/kinds';
 import { isValidRange, wholeSurah } from '@/domain/range';
 import type { History } from '@/domain/suggestHistory';
 import { MushafWarmUp } from '@/features/mushaf/components/MushafWarmUp';
+import { compareAyahs } from '@/quran/ayahs';
 import type { AyahRange } from '@/quran/types';
 import { useSetupForm, type Preset } from '../hooks/useSetupForm';
 import { asTyped, typedRange } from '../services/setupForm';
@@ -34,6 +35,11 @@ export function SetupForm({ header, history, preset, onStart, children }: Props)
   const [choosing, setChoosing] = useState<keyof AyahRange | null>(null);
   const set = { start: setStart, end: setEnd };
   const range = typedRange(values);
+  const { toRepeat } = history;
+  const isRepeat =
+    values.type === 'memorization' &&
+    !!toRepeat &&
+    SIDES.every((side) => compareAyahs(range[side], toRepeat[side]) === 0);
   const spanError = errors.end?.surah?.message;
 
   function pickSurah(side: keyof AyahRange, surah: number) {
@@ -87,7 +93,7 @@ export function SetupForm({ header, history, preset, onStart, children }: Props)
         <QuickEnds range={range} onPick={(end) => setEnd(asTyped(end))} />
       </Section>
       <Section label={`3 · ${t('setup.summary')}`}>
-        <RangeSummary range={range} />
+        <RangeSummary range={range} isRepeat={isRepeat} />
       </Section>
       <MushafWarmUp />
     </Screen>

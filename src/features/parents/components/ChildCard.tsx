@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { ScoreBadge } from '@/components/Score';
+import { ScoreBadge, ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
@@ -74,6 +74,7 @@ function LatestFeedback({ child, session }: { child: Child; session: NonNullable
           {isEarlier && `${format.day(session.createdAt)} · `}
           {format.range(rangeOf(session))}
         </Text>
+        {isEarlier && <ScorePill score={session.score} />}
         {session.hasNews ? <UnreadBadge count={child.unread} /> : <Onward />}
       </View>
       <Text numberOfLines={3}>{session.feedback ?? t('home.openSession')}</Text>

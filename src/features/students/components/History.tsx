@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Loaded } from '@/components/Loaded';
+import { useLocalWrite } from '@/components/useLocalWrite';
 import type { Role } from '@/domain/kinds';
 import { useResumeDraft } from '@/features/assessment/hooks/useResumeDraft';
 import { useFormat } from '@/lib/i18n/format';
 import { useToday } from '@/lib/useToday';
+import { markHistoryRead } from '@/sync/writes';
 import { useHistory } from '../hooks/useHistory';
 import type { HistoryEntry } from '../services/history';
 import type { StudentRecord } from '../services/student';
@@ -27,11 +30,14 @@ function Shortcuts({ student, reader, onInvite, sessions }: Props & { sessions: 
   const format = useFormat();
   const navigation = useNavigation();
   const resume = useResumeDraft();
+  const markRead = useLocalWrite(markHistoryRead);
   const { id: studentId, draftUpdatedAt } = student;
   const isUnreadInView = sessions.slice(0, ROWS_IN_VIEW).some(({ id }) => id === student.unreadSessionId);
   const unreadSessionId = isUnreadInView ? null : student.unreadSessionId;
   const needsParent = reader === 'teacher' && student.parentCount === 0;
-  if (draftUpdatedAt === null && unreadSessionId === null && !needsParent) return null;
+  // A newly linked child arrives with a whole history, which nobody should have to open row by row.
+  const hasBacklog = student.unreadSessions > ROWS_IN_VIEW;
+  if (draftUpdatedAt === null && unreadSessionId === null && !needsParent && !hasBacklog) return null;
   return (
     <View className="gap-3 pb-3">
       {draftUpdatedAt !== null && (
@@ -51,6 +57,16 @@ function Shortcuts({ student, reader, onInvite, sessions }: Props & { sessions: 
           label={t('history.unread')}
           hint={t('comments:unread', { count: student.unread })}
           onPress={() => navigation.navigate('SessionDetail', { sessionId: unreadSessionId })}
+        />
+      )}
+      {hasBacklog && (
+        <Button
+          compact
+          tone="brand"
+          icon="checkmark-done"
+          label={t('history.markRead')}
+          loading={markRead.isPending}
+          onPress={() => markRead.mutate(studentId)}
         />
       )}
       {needsParent && (

@@ -2,12 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { SearchField } from '@/components/SearchField';
 import { FailedWork } from '@/features/connection/components/FailedWork';
 import { FirstPullProgress } from '@/features/connection/components/FirstPullProgress';
 import { useToday } from '@/lib/useToday';
-import { searchRoster, type RosterEntry } from '../services/roster';
+import { groupsOf, searchRoster, type RosterEntry } from '../services/roster';
 import { CardList } from './CardList';
 import { RosterHero } from './RosterHero';
 import { StudentRow } from './StudentRow';
@@ -18,10 +19,16 @@ export function Roster({ roster }: { roster: RosterEntry[] }) {
   const [search, setSearch] = useState('');
   // Back from one child, the teacher wants the whole class again.
   useFocusEffect(useCallback(() => setSearch(''), []));
-  const found = useMemo(() => searchRoster(roster, search), [roster, search]);
+
+  const groups = useMemo(() => groupsOf(roster, today), [roster, today]);
+  const [chosen, setChosen] = useState('all');
+  const group = groups.find(({ name }) => name === chosen);
+  if (!group) setChosen('all');
+  const shown = search === '' ? (group?.students ?? roster) : searchRoster(roster, search);
+
   return (
     <CardList
-      data={found}
+      data={shown}
       renderItem={({ item }) => <StudentRow student={item} today={today} />}
       ListHeaderComponent={
         <View className="gap-4 pb-3">
@@ -30,6 +37,22 @@ export function Roster({ roster }: { roster: RosterEntry[] }) {
           <FirstPullProgress />
           {search === '' && <FailedWork />}
           <SearchField label={t('search')} value={search} onChangeText={setSearch} />
+          {search === '' && groups.length > 1 && (
+            <View
+              role="radiogroup"
+              aria-label={t('show.label')}
+              className="-mb-1 -mt-2 flex-row flex-wrap gap-x-2"
+            >
+              {groups.map(({ name }) => (
+                <Chip
+                  key={name}
+                  label={t(`show.${name}`)}
+                  selected={name === chosen}
+                  onPress={() => setChosen(name)}
+                />
+              ))}
+            </View>
+          )}
         </View>
       }
       ListEmptyComponent={

@@ -47,7 +47,7 @@ export const SessionRow = memo(function SessionRow({ session, day, showsSync }: 
           <Text variant="small" color="muted">
             {occasion}
           </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
             {showsSync && <SyncBadge state={state} />}
             <UnreadBadge count={unread} />
           </View>

@@ -45,3 +45,16 @@ export function searchRoster(roster: RosterEntry[], typed: string): RosterEntry[
 
 export const wasHeardOn = ({ lastHeardAt }: RosterEntry, day: number) =>
   lastHeardAt !== null && isSameDay(lastHeardAt, day);
+
+const SEEN_AT_A_GLANCE = 4;
+
+/** The whole class, then each part of it that is worth showing alone. */
+export function groupsOf(roster: RosterEntry[], today: number) {
+  const parts = [
+    { name: 'waiting', students: roster.filter((student) => !wasHeardOn(student, today)) },
+    { name: 'unread', students: roster.filter(({ unread }) => unread > 0) },
+  ] as const;
+  const narrows = ({ length }: RosterEntry[]) =>
+    roster.length > SEEN_AT_A_GLANCE && length > 0 && length < roster.length;
+  return [{ name: 'all', students: roster } as const, ...parts.filter(({ students }) => narrows(students))];
+}

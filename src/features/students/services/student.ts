@@ -44,8 +44,8 @@ export async function readStudent(db: Database, studentId: string) {
     .leftJoin(drafts, eq(drafts.studentId, students.id))
     .where(eq(students.id, studentId));
   if (!row) return null;
-  const { student, unreadSessions, unreadComments, ...rest } = row;
-  const unread = unreadSessions + unreadComments;
+  const { student, unreadComments, ...rest } = row;
+  const unread = rest.unreadSessions + unreadComments;
   const unreadSessionId = unread > 0 ? await findLatestUnreadSession(db, studentId) : null;
   return { ...student, ...rest, unread, unreadSessionId };
 }

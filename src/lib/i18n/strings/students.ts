@@ -5,6 +5,7 @@ export const students = {
     heardOf: '{{heard}} of {{total}}',
     unreadReplies: 'Unread replies',
     search: 'Search students',
+    show: { label: 'Show', all: 'All', waiting: 'Still to hear', unread: 'Unread replies' },
     noMatch: { title: 'No student by that name', hint: 'Check the spelling, or try part of the name.' },
     empty: { title: 'Add your first student', hint: 'A name is all it takes. The rest can wait.' },
     unreached: {
@@ -34,6 +35,7 @@ export const students = {
       },
       resume: 'Resume draft',
       unread: 'Open the latest unread',
+      markRead: 'Mark all evaluations as read',
     },
     profile: {
       title: 'Details',
@@ -68,6 +70,7 @@ export const students = {
     heardOf: '{{heard}} من {{total}}',
     unreadReplies: 'ردود لم تُقرأ',
     search: 'ابحث عن طالب',
+    show: { label: 'اعرض', all: 'الكل', waiting: 'لم يسمّعوا اليوم', unread: 'ردود لم تُقرأ' },
     noMatch: { title: 'لا طالب بهذا الاسم', hint: 'راجع الكتابة، أو جرّب جزءًا من الاسم.' },
     empty: { title: 'أضف أول طالب', hint: 'يكفي الاسم الآن، والباقي متى شئت.' },
     unreached: {
@@ -97,6 +100,7 @@ export const students = {
       },
       resume: 'إكمال المسوّدة',
       unread: 'افتح أحدث ما لم تقرأه',
+      markRead: 'اعتبار التقييمات كلها مقروءة',
     },
     profile: {
       title: 'البيانات',
