@@ -1,4 +1,4 @@
-import { bundleFaults } from '../tools/release/bundle-faults';
+import { findBundleErrors } from '../tools/release/bundle-errors';
 import { foregroundRunner, runScript } from './script';
 import { exportApp } from './web-build';
 
@@ -14,8 +14,8 @@ runScript(async () => {
   await check('eslint', '--max-warnings=0');
   await check('tsc');
   await check('knip');
-  const faults = bundleFaults(await exportApp('phones', ['android', 'ios']));
-  if (faults.length > 0) throw new Error(`The phone bundles cannot be released:\n${faults.join('\n')}`);
+  const bundleErrors = findBundleErrors(await exportApp('phones', ['android', 'ios']));
+  if (bundleErrors.length > 0) throw new Error(`Invalid production bundles:\n${bundleErrors.join('\n')}`);
   await check('tsx', 'dev/with-test-server.ts', 'jest', '--maxWorkers=100%');
   await check('tsx', 'dev/with-test-server.ts', 'tsx', 'dev/e2e.ts');
 });

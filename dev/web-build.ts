@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import sirv from 'sirv';
@@ -15,20 +16,22 @@ const PLACEHOLDERS = {
   EXPO_PUBLIC_DEV_PUSH_GATEWAY_URL: '__TEST_PUSH_GATEWAY_URL__',
 };
 
-/** Makes a production build and returns its folder. `swaps` maps a file of the app to its stand-in. */
+/** Makes a production build and returns its output directory. `swaps` maps a module's path to its replacement. */
 export async function exportApp(name: string, platforms: string[], swaps: Record<string, string> = {}) {
-  const folder = path.join('.cache/builds', name);
+  const outputDirectory = path.join('.cache/builds', name);
   const env = { ...process.env, ...PLACEHOLDERS, EXPO_NO_DOTENV: '1', MODULE_SWAPS: JSON.stringify(swaps) };
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
   // The release check reads the phones' source maps.
   const maps = platforms.includes('web') ? [] : ['--source-maps'];
+  // Metro's default is a single worker on two cores.
+  const workers = ['--max-workers', String(availableParallelism())];
   console.log(`Building ${name}`);
   await promisify(execFile)(
     'expo',
-    ['export', ...targets, '--no-bytecode', ...maps, '--output-dir', folder],
+    ['export', ...targets, '--no-bytecode', ...maps, ...workers, '--output-dir', outputDirectory],
     { env },
   );
-  return folder;
+  return outputDirectory;
 }
 
 /** Serves a web build on loopback, pointed at the test server. With `settings` empty it has no server. */
