@@ -24,10 +24,10 @@ interface Props {
 const MarkRow = memo(function MarkRow({ mark, onPress }: { mark: Mark; onPress: Props['onPress'] }) {
   const { t } = useTranslation('assessment');
   const type = t(`errorType.${mark.type}`);
-  const place = t('ayahOfSurah', { surah: useFormat().surah(mark.surah), ayah: mark.ayah });
+  const ayahLabel = t('ayahOfSurah', { surah: useFormat().surah(mark.surah), ayah: mark.ayah });
   return (
     <Touchable
-      aria-label={[wordAt(mark).text, type, place, mark.note].filter(Boolean).join(' · ')}
+      aria-label={[type, ayahLabel, wordAt(mark).text, mark.note].filter(Boolean).join(' · ')}
       testID={`marked-${wordKey(mark)}`}
       onPress={() => onPress(mark)}
       className="mt-3 gap-2 rounded-card border border-hairline p-3"
@@ -37,7 +37,7 @@ const MarkRow = memo(function MarkRow({ mark, onPress }: { mark: Mark; onPress: 
         <View className="flex-1">
           <Text medium>{type}</Text>
           <Text variant="small" color="muted">
-            {place}
+            {ayahLabel}
           </Text>
         </View>
         <QuranText word={mark} />
