@@ -3,7 +3,7 @@ import { wholeSurah } from '@/domain/range';
 import { deleteDraft, writeDraft } from '@/features/assessment/services/drafts';
 import { newDraft } from '@/features/assessment/store/assessment';
 import { openLocalStore } from '@/lib/database/localStore';
-import { comments, outbox, parentLinks } from '@/lib/database/schema';
+import { comments, outbox, parentLinks, sessions } from '@/lib/database/schema';
 import { everyRow, fillDisk } from '../../dev/sync/disk';
 import { assessmentOf, endingAt } from '../../dev/sync/fixtures';
 import { keepProfile } from './account';
@@ -31,6 +31,7 @@ async function prepare(store) {
     await db
       .insert(parentLinks)
       .values({ id: 'link', studentId: student.id, status: 'active', expiresAt: 1 });
+    await db.update(sessions).set({ unread: true });
     await db.update(comments).set({ unread: true });
     await db.update(outbox).set({ failure: 'invalid' }).where(eq(outbox.recordId, session.id));
   });
@@ -46,6 +47,7 @@ async function prepare(store) {
     addComment: [session.id, 'You are welcome'],
     deleteComment: [commentId],
     markSessionRead: [session.id, [commentId]],
+    markHistoryRead: [student.id],
     revokeLink: ['link'],
     retryFailed: [session.id],
     discardFailed: [session.id],
