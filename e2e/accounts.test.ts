@@ -2,7 +2,7 @@ import { createAccount, newEmail, readCode, serviceClient, signIn as signInElsew
 import { linkParent, loadSampleClass } from '../dev/sample-data';
 import { askToSignOut, expectOnDevice, openAccount, openTab, syncNow, tab } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 
 const rowsOf = async (table, match) =>
   (await serviceClient().from(table).select().match(match).throwOnError()).data;
@@ -26,7 +26,7 @@ test('acceptance 01: a first sign-in as a teacher ends on the empty roster', asy
   const send = button(page, t('auth:email.send'));
   await page.goto('/');
   await expect(button(page, t('auth:continueWithEmail'))).toBeVisible();
-  await look(page, 'welcome');
+  await auditScreen(page, 'welcome');
   await button(page, t('auth:continueWithEmail')).tap();
 
   await test.step('half an address, then no connection', async () => {
@@ -37,7 +37,7 @@ test('acceptance 01: a first sign-in as a teacher ends on the empty roster', asy
     await address.fill(email.toUpperCase().replace('@', ' @'));
     await send.tap();
     await expect(shown(page, t('auth:problem.offline'))).toBeVisible();
-    await look(page, 'sign-in-offline');
+    await auditScreen(page, 'sign-in-offline');
     await context.setOffline(false);
     await send.tap();
   });
@@ -49,7 +49,7 @@ test('acceptance 01: a first sign-in as a teacher ends on the empty roster', asy
     await code.pressSequentially(mailed.replace(/\d/, (digit) => String((Number(digit) + 1) % 10)));
     await button(page, t('auth:signIn')).tap();
     await expect(shown(page, t('auth:problem.wrongCode'))).toBeVisible();
-    await look(page, 'sign-in-wrong-code');
+    await auditScreen(page, 'sign-in-wrong-code');
     await code.fill(inEasternDigits(`${mailed.slice(0, 3)} ${mailed.slice(3)}`));
   });
 
@@ -61,7 +61,7 @@ test('acceptance 01: a first sign-in as a teacher ends on the empty roster', asy
     await expect(shown(page, t('auth:invalid.name'))).toBeVisible();
     await field(page, t('auth:profile.name')).fill(' Sample Teacher ');
     await page.getByRole('radio', { name: t('role.teacher') }).tap();
-    await look(page, 'sign-in-role');
+    await auditScreen(page, 'sign-in-role');
     await button(page, t('auth:profile.start')).tap();
   });
 
@@ -126,12 +126,12 @@ test('with no server, Welcome says so and offers a trial; a second tab waits for
   await page.goto(process.env.APP_WITHOUT_SERVER_URL);
   await expect(shown(page, t('auth:noServer'))).toBeVisible();
   await expect(button(page, t('auth:continueWithEmail'))).toBeHidden();
-  await look(page, 'welcome-no-server');
+  await auditScreen(page, 'welcome-no-server');
 
   const second = await context.newPage();
   await second.goto(process.env.APP_WITHOUT_SERVER_URL);
   await expect(shown(second, t('storeFailed.title'))).toBeVisible();
-  await look(second, 'second-tab');
+  await auditScreen(second, 'second-tab');
   await page.close();
   await expect(async () => {
     const retry = button(second, t('retry'));
@@ -160,14 +160,14 @@ test('name and language reach the profile, and signing out leaves no data or pus
   await expectOnDevice(page, child.name);
   await openTab(page, t, 'settings');
   await expect(page.getByTestId('settings')).toContainText(t('role.parent'));
-  await look(page, 'settings');
+  await auditScreen(page, 'settings');
 
   const name = `أم "مريم" <b>100%</b> 🌙`;
   await button(page, t('settings:editName')).tap();
   await field(page, t('auth:profile.name')).fill('م'.repeat(61));
   await button(page, t('save')).tap();
   await expect(shown(page, t('tooLong', { length: 61, limit: 60 }))).toBeVisible();
-  await look(page, 'settings-name');
+  await auditScreen(page, 'settings-name');
   await field(page, t('auth:profile.name')).fill(name);
   await button(page, t('save')).tap();
   await expect(shown(page, name)).toBeVisible();
@@ -179,9 +179,9 @@ test('name and language reach the profile, and signing out leaves no data or pus
   await expectProfile({ language });
 
   await shown(page, /\d+\.\d+\.\d+$/).scrollIntoViewIfNeeded();
-  await look(page, 'settings-credits');
+  await auditScreen(page, 'settings-credits');
   const signOut = await askToSignOut(page, t);
-  await look(page, 'sign-out');
+  await auditScreen(page, 'sign-out');
   await signOut();
   await expectProfile({ push_token: null });
   for (const trace of [child.name, parent.id, parent.email]) await expectOnDevice(page, trace, false);
@@ -210,7 +210,7 @@ test('a deleted teacher leaves nothing on the server or on either phone', async 
   await expect(page.getByTestId('lost-students')).toHaveText('3');
   await expect(page.getByTestId('lost-sessions')).toHaveText('12');
   await expect(button(page, t('delete'))).toBeDisabled();
-  await look(page, 'delete-teacher');
+  await auditScreen(page, 'delete-teacher');
   await button(page, t('settings:deletion.keepStudents')).tap();
 
   await context.setOffline(true);
@@ -221,7 +221,7 @@ test('a deleted teacher leaves nothing on the server or on either phone', async 
     button(page, t('delete')).tap(),
   ]);
   await expect(shown(page, t('settings:deletion.problem.offline'))).toBeVisible();
-  await look(page, 'delete-offline');
+  await auditScreen(page, 'delete-offline');
   expect(await rowsOf('students', { teacher_id: teacher.id })).toHaveLength(3);
 
   await context.setOffline(false);
@@ -258,7 +258,7 @@ test('a deleted parent takes their link and comments, and the child’s sessions
   await expect(page.getByTestId('lost-links')).toHaveText('1');
   await expect(page.getByTestId('lost-comments')).toHaveText('1');
   await confirmation.fill(t('settings:deletion.word'));
-  await look(page, 'delete-parent');
+  await auditScreen(page, 'delete-parent');
   await button(page, t('delete')).tap();
 
   await expect(button(page, t('auth:continueWithEmail'))).toBeVisible();

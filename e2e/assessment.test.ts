@@ -8,7 +8,7 @@ import {
   pickSurah,
   startAssessment,
 } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import { drift, finger, mushaf, offsetOf, photograph, rulesIn } from './support/mushaf';
 
 const marks = (page) => page.getByTestId(/^mark-\d/);
@@ -36,16 +36,16 @@ test('acceptance 04: one forgetting and two tajweed marks on 40 words score 75, 
   await markWord(page, t, '93-3-1', 'tajweed');
   await markWord(page, t, '93-8-1', 'tajweed');
   await expectScore(page, t, 75, 'good');
-  await look(page, 'assessment');
+  await auditScreen(page, 'assessment');
 
   await finish(page, t);
   await expectScore(page, t, 75, 'good', 'result-score');
   await expect(page.getByTestId('word-count')).toHaveText('40');
   await expect(page.getByTestId(/^count-/)).toHaveText(['1', '0', '2', '0']);
-  await look(page, 'result-trial');
+  await auditScreen(page, 'result-trial');
 
   await page.getByTestId('mark-list').evaluate((list) => list.firstElementChild.scrollBy(0, 1000));
-  await look(page, 'result-marks');
+  await auditScreen(page, 'result-marks');
   await page.getByTestId('marked-93-6-2').tap();
   await expect(field(page, t('assessment:mark.note'))).toHaveValue('وقف هنا');
   await page.getByTestId('type-hesitation').tap();
@@ -73,7 +73,7 @@ test('acceptance 05: marking a word again replaces its mark and keeps the note',
   await touch.down(await centreOf(word));
   await expect(note).toHaveValue('الشدّة');
   await touch.up();
-  await look(page, 'mark-sheet-edit');
+  await auditScreen(page, 'mark-sheet-edit');
   await button(page, t('assessment:mark.remove')).tap();
   await expect(marks(page)).toHaveCount(0);
 
@@ -121,7 +121,7 @@ test('the word stays above its sheet, and a typed note is not lost', async ({ pa
   await word.tap();
   await expect(page.getByTestId('type-hesitation')).toBeInViewport({ ratio: 1 });
   await expect.poll(async () => (await centreOf(note)).y - (await centreOf(word)).y).toBeGreaterThan(130);
-  await look(page, 'mark-sheet');
+  await auditScreen(page, 'mark-sheet');
 
   await note.fill('x'.repeat(501));
   await expect(page.getByTestId('type-tajweed')).toBeDisabled();
@@ -145,7 +145,7 @@ test('"End here" shrinks the passage, and says which marks it drops', async ({ p
   await markWord(page, t, '93-8-1', 'tajweed');
   await page.getByTestId('ayah-93-5').tap();
   await expect(page.getByTestId('dialog')).toContainText(t('assessment:endHere.drops', { count: 1 }));
-  await look(page, 'end-here');
+  await auditScreen(page, 'end-here');
   await answer(page, t('assessment:endHere.action'));
   await expect(page.getByTestId(/^word-\d/)).toHaveCount(18);
   await expectScore(page, t, 72, 'good');
@@ -172,14 +172,14 @@ test('the drawer opens beside its button, jumps, extends and replaces', async ({
 
   await opener.tap();
   await page.getByTestId('surah-5').tap();
-  await look(page, 'extend-passage');
+  await auditScreen(page, 'extend-passage');
   await answer(page, t('assessment:surahs.extend'));
   await expect(page.getByTestId('word-5-1-0')).toBeInViewport();
 
   await opener.tap();
   await page.getByTestId('surah-2').scrollIntoViewIfNeeded();
   await expect(page.getByTestId('surah-2')).toHaveAccessibleName(new RegExp(t('mistakes', { count: 1 })));
-  await look(page, 'surah-drawer');
+  await auditScreen(page, 'surah-drawer');
   await pickSurah(page, t, 36, 'yaseen');
   await expect(page.getByTestId('dialog')).toContainText(t('assessment:surahs.finishFirst'));
   await answer(page, t('close'));
@@ -224,7 +224,7 @@ test('auto-scroll follows its slider and waits under whatever covers it, with th
   }
   await touch.up();
   await expect(slider).toHaveAttribute('aria-valuenow', '5');
-  await look(page, 'auto-scroll');
+  await auditScreen(page, 'auto-scroll');
 
   for (const [name, opener, closer] of [
     ['text-size', tool(page, t, 'tools.textSize'), button(page, t('done'))],
@@ -236,7 +236,7 @@ test('auto-scroll follows its slider and waits under whatever covers it, with th
     await opener.tap();
     await expect(closer).toBeInViewport({ ratio: 1 });
     expect(await drift(page)).toBe(0);
-    if (name) await look(page, name);
+    if (name) await auditScreen(page, name);
     await closer.tap();
   }
 

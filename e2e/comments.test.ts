@@ -1,7 +1,7 @@
 import { addComment, saveSession, stored } from '../supabase/tests/records';
 import { openAccount, syncNow } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import { createFamily, doubleTap, phoneOf, postComment, setUpPhone, unreadBadge } from './support/parents';
 import {
   goBack,
@@ -36,19 +36,19 @@ test('acceptance 10: a parent’s comment, written offline, leads the teacher to
   await page.context().setOffline(true);
   await openSessionTab(page, t, 'comments');
   await expect(shown(page, t('comments:empty.parent'))).toBeVisible();
-  await look(page, 'comments-empty');
+  await auditScreen(page, 'comments-empty');
   await typed.fill(' \n ');
   await expect(send).toBeDisabled();
   await typed.fill('ab '.repeat(166) + 'xyz');
   await expect(shown(page, t('tooLong', { length: 501, limit: 500 }))).toBeVisible();
   await expect(send).toBeDisabled();
-  await look(page, 'comment-too-long');
+  await auditScreen(page, 'comment-too-long');
   await typed.fill(body);
   await goBack(page, t);
   await button(page, t('unsaved.stay')).tap();
   await doubleTap(send);
   await expect(page.getByTestId('comment').getByTestId('sync-pending')).toBeVisible();
-  await look(page, 'comment-pending');
+  await auditScreen(page, 'comment-pending');
   await page.context().setOffline(false);
   await expect(page.getByTestId('comment').getByTestId('sync-pending')).toBeHidden();
   expect(await onServer()).toMatchObject([{ body, author_id: family.parent.id }]);
@@ -72,7 +72,7 @@ test('acceptance 10: a parent’s comment, written offline, leads the teacher to
   );
   await expect.poll(onServer).toHaveLength(2);
   await expect(comment.getByTestId('new-comment')).toBeVisible();
-  await look(teacher, 'comment-thread');
+  await auditScreen(teacher, 'comment-thread');
   await goBack(teacher, t);
   await expect(sessionRows(teacher)).toBeVisible();
   await expect(unreadBadge(teacher)).toHaveCount(0);

@@ -8,7 +8,7 @@ import {
   pickSurah,
   startAssessment,
 } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 
 /** Waits until SQLite's files hold the text and its transaction has ended, without the app's help. */
 async function onDisk(page, text) {
@@ -70,13 +70,13 @@ test('leaving asks, a kept draft is offered, and a discarded one is gone', async
 
   await page.reload();
   await expect(page.getByTestId('dialog')).toContainText(t('mistakes', { count: 1 }));
-  await look(page, 'resume-draft');
+  await auditScreen(page, 'resume-draft');
   await answer(page, t('assessment:draft.later'));
   await button(page, t('auth:tryAssessment')).tap();
   await expect(page.getByTestId('draft-card')).toBeVisible();
-  await look(page, 'setup-with-draft');
+  await auditScreen(page, 'setup-with-draft');
   await button(page, t('assessment:setup.begin')).tap();
-  await look(page, 'replace-draft');
+  await auditScreen(page, 'replace-draft');
   await answer(page, t('assessment:draft.resume'));
   await expectScore(page, t, 88, 'very_good');
   await leave('leave.keep');
@@ -87,7 +87,7 @@ test('leaving asks, a kept draft is offered, and a discarded one is gone', async
   await expectScore(page, t, 100, 'excellent');
   await finish(page, t);
   await button(page, t('assessment:result.discard')).tap();
-  await look(page, 'discard-assessment');
+  await auditScreen(page, 'discard-assessment');
   await answer(page, t('assessment:result.discard'));
   await expect(page.getByTestId('result')).toBeHidden();
 

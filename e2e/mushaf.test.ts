@@ -2,7 +2,7 @@ import { wordAt } from '@/quran/words';
 import { darkestAt } from '../dev/pixels';
 import { button, expect, shown, test } from './support/app';
 import { markWord, openTrial, pickSurah, startAssessment } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import { drift, finger, mushaf, offsetOf, photograph, rulesIn } from './support/mushaf';
 
 const INK = 128;
@@ -155,11 +155,11 @@ test('waits for its engine, and retries a failed download', async ({ page, t }) 
   await openTrial(page, t);
   await button(page, t('assessment:setup.begin')).tap();
   await expect(page.getByRole('progressbar', { name: t('mushaf:opening') })).toBeVisible();
-  await look(page, 'mushaf-loading');
+  await auditScreen(page, 'mushaf-loading');
 
   await (await download).abort();
   await expect(shown(page, t('mushaf:failed.title'))).toBeVisible();
-  await look(page, 'mushaf-failed');
+  await auditScreen(page, 'mushaf-failed');
   await button(page, t('retry')).tap();
   await expectInk(page.getByTestId('word-93-1-0'));
 });

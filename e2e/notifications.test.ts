@@ -2,7 +2,7 @@ import { invoke, saveSession, stored } from '../supabase/tests/records';
 import { openAccount, openTab, syncNow } from './support/accounts';
 import { button, expect, shown, test } from './support/app';
 import { finishAndSave, startAssessment } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import {
   createFamily,
   deliverPushes,
@@ -50,7 +50,7 @@ test('acceptance 09: saving a session notifies the parent, and the notification 
 
   await tapNotification(page);
   await expect(shown(page, t('notifications:unreached.title'))).toBeVisible();
-  await look(page, 'session-not-pulled');
+  await auditScreen(page, 'session-not-pulled');
   await page.unroute(POLL);
   await syncNow(page);
   await expect(page.getByTestId('session-detail')).toContainText('A clear recitation');
@@ -113,7 +113,7 @@ test('badges work with notifications denied or switched off', async ({ page, t, 
   await expectBadgeAlone(1);
   await expect(button(page, t('notifications:openSettings'))).toBeVisible();
   await button(page, t('notifications:openSettings')).scrollIntoViewIfNeeded();
-  await look(page, 'notifications-denied');
+  await auditScreen(page, 'notifications-denied');
 
   // Allowed in the phone's settings, and back to the app.
   await page.evaluate(() => (globalThis.fakePush.permission = 'granted'));

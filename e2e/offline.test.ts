@@ -12,7 +12,7 @@ import {
 } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
 import { answer, finishAndSave, markWord, startAssessment } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import { addStudent, goBack, openStudent, sessionRows, studentRow } from './support/students';
 
 const rowsOf = async (table, teacher, columns = '*') =>
@@ -90,7 +90,7 @@ test('acceptance 07: a session saved offline is pending, then synced after recon
   const { teacher, student } = await openTeacherOfOne(page, t);
   await saveSessionOffline(page, t, student);
   await expect(shown(page, t('sync:offline'))).toBeVisible();
-  await look(page, 'session-pending');
+  await auditScreen(page, 'session-pending');
   expect(await rowsOf('sessions', teacher)).toEqual([]);
 
   await context.setOffline(false);
@@ -144,7 +144,7 @@ test('a pending session outlasts signing out, and another account sees none of i
   await goBack(page, t);
   const signOut = await askToSignOut(page, t);
   await expect(page.getByTestId('dialog')).toContainText(t('settings:signOut.changes', { count: 1 }));
-  await look(page, 'sign-out-unsent');
+  await auditScreen(page, 'sign-out-unsent');
   await signOut();
 
   await context.setOffline(false);
@@ -173,12 +173,12 @@ test('a lapsed sign-in keeps the work, which syncs after signing in again', asyn
   }
 
   await lapse();
-  await look(page, 'sign-in-lapsed');
+  await auditScreen(page, 'sign-in-lapsed');
   await addStudent(page, t, 'Sample Student B');
   await goBack(page, t);
   await button(page, t('sync:signInAgain')).tap();
   await expect(field(page, t('auth:email.label'))).toHaveValue(teacher.email);
-  await look(page, 'sign-in-again');
+  await auditScreen(page, 'sign-in-again');
   await enterEmailAndCode(page, t, teacher.email);
   await expect(studentRow(page, student.name)).toBeVisible();
   await expectOverall(page, t, 'synced');
@@ -204,7 +204,7 @@ test('a second phone shows the roster while the history arrives, and gets all of
   await signIn(page, t, teacher.email);
   await expect(page.getByTestId('last-score')).toHaveCount(3);
   await expect(page.getByTestId('first-pull')).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
-  await look(page, 'first-pull');
+  await auditScreen(page, 'first-pull');
   secondPage.resolve();
   await expectOverall(page, t, 'synced');
   await expect(page.getByTestId('first-pull')).toBeHidden();
@@ -233,7 +233,7 @@ test('a session for a student deleted elsewhere is explained, blocks nothing, an
     await expect(failed).toContainText(text);
   await expectOverall(page, t, 'failed');
   await expect.poll(() => rowsOf('students', teacher, 'name')).toEqual([{ name: 'Sample Student B' }]);
-  await look(page, 'failed-work');
+  await auditScreen(page, 'failed-work');
 
   const [refusal] = await Promise.all([
     page.waitForResponse('**/rpc/save_session'),
@@ -241,7 +241,7 @@ test('a session for a student deleted elsewhere is explained, blocks nothing, an
   ]);
   expect(refusal.status()).toBe(403);
   await button(failed, t('discard')).tap();
-  await look(page, 'failed-work-discard');
+  await auditScreen(page, 'failed-work-discard');
   await answer(page, t('discard'));
   await expect(failed).toBeHidden();
   await expectOverall(page, t, 'synced');

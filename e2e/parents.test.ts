@@ -4,7 +4,7 @@ import { linkParent } from '../dev/sample-data';
 import { addStudent, invoke, saveSession, service, stored } from '../supabase/tests/records';
 import { openAccount, syncNow } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import {
   childCard,
   createFamily,
@@ -35,7 +35,7 @@ test('acceptance 08: a code links a child, once', async ({ page, t, locale, anot
   await teacher.context().setOffline(true);
   await invite.tap();
   await expect(shown(teacher, t('parents:invite.offline'))).toBeVisible();
-  await look(teacher, 'invite-offline');
+  await auditScreen(teacher, 'invite-offline');
   await teacher.context().setOffline(false);
   await doubleTap(invite);
   await button(teacher, t('parents:invite.copy')).tap();
@@ -48,7 +48,7 @@ test('acceptance 08: a code links a child, once', async ({ page, t, locale, anot
   expect(lefts).toEqual(lefts.toSorted((a, b) => a - b));
 
   await expect(shown(page, t('parents:home.empty.hint'))).toBeVisible();
-  await look(page, 'parent-home-empty');
+  await auditScreen(page, 'parent-home-empty');
   expect((await phoneOf(page)).timesAsked).toBe(0);
   await button(page, t('parents:link.action')).tap();
   await page.context().setOffline(true);
@@ -56,7 +56,7 @@ test('acceptance 08: a code links a child, once', async ({ page, t, locale, anot
   await submitCode(page, t, careless);
   await expect(shown(page, t('parents:link.offline'))).toBeVisible();
   await expect(typed).toHaveValue(careless);
-  await look(page, 'link-child-offline');
+  await auditScreen(page, 'link-child-offline');
   await page.context().setOffline(false);
   await button(page, t('parents:link.submit')).tap();
   await expect(childCard(page, family.child.name)).toContainText(family.names.teacher);
@@ -66,11 +66,11 @@ test('acceptance 08: a code links a child, once', async ({ page, t, locale, anot
   await button(page, t('parents:link.action')).tap();
   await submitCode(page, t, code);
   await expect(shown(page, t('parents:link.invalid'))).toBeVisible();
-  await look(page, 'link-child-refused');
+  await auditScreen(page, 'link-child-refused');
 
   await invite.tap();
   await expect(teacher.getByTestId('parent-link')).toContainText(family.names.parent);
-  await look(teacher, 'invite-code');
+  await auditScreen(teacher, 'invite-code');
   await button(teacher, t('parents:invite.share')).tap();
   await submitCode(page, t, await teacher.evaluate(() => globalThis.sharedText));
   await expect(typed).toHaveValue(await teacher.getByTestId('invite-code').textContent());
@@ -126,7 +126,7 @@ test('a parent of three under two teachers loses one child from an open screen w
   await page.route('**/rpc/pull_changes', (route) => route.abort());
   await Promise.all([openAccount(page, t, parent), openLinks(teacher, t, family)]);
   await expect(shown(page, t('parents:home.unreached.title'))).toBeVisible();
-  await look(page, 'parent-home-not-pulled');
+  await auditScreen(page, 'parent-home-not-pulled');
   await page.unrouteAll();
   await syncNow(page);
   const card = childCard(page, child.name);
@@ -142,7 +142,7 @@ test('a parent of three under two teachers loses one child from an open screen w
   await goBack(page, t);
   await expect(unreadBadge(page.getByTestId('child-summary'))).toHaveText(t('comments:unread', { count: 1 }));
   await expectRegistered(page, parent);
-  await look(page, 'parent-home');
+  await auditScreen(page, 'parent-home');
   expect((await phoneOf(page)).shown).toEqual([]);
 
   await card.getByText(feedback).tap();
@@ -154,16 +154,16 @@ test('a parent of three under two teachers loses one child from an open screen w
   );
   await teacher.context().setOffline(true);
   await link.getByTestId('revoke').tap();
-  await look(teacher, 'revoke-question');
+  await auditScreen(teacher, 'revoke-question');
   await button(teacher, t('parents:revokeParent.action')).tap();
   await expect(link.getByTestId('sync-pending')).toBeVisible();
-  await look(teacher, 'revoke-queued');
+  await auditScreen(teacher, 'revoke-queued');
   await teacher.context().setOffline(false);
   await expect(link).toBeHidden();
 
   await syncNow(page);
   await expect(shown(page, t('notifications:gone.title'))).toBeVisible();
-  await look(page, 'session-revoked');
+  await auditScreen(page, 'session-revoked');
   await goBack(page, t);
   await expect(page.getByTestId('child')).toHaveCount(2);
   await expect(page.getByText(child.name)).toHaveCount(0);

@@ -4,7 +4,7 @@ import { loadSampleClass } from '../dev/sample-data';
 import { addStudent, markRow, saveSession } from '../supabase/tests/records';
 import { openAccount, syncNow } from './support/accounts';
 import { button, expect, shown, test } from './support/app';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import { goBack, openStudent, openTab } from './support/students';
 
 const ago = (days) => subDays(new Date(), days).toISOString();
@@ -26,13 +26,13 @@ test('acceptance 11: three sessions give three points, and bars that match the m
   const dots = page.getByTestId('score-chart').locator('circle');
   await openProgress(page, t, teacher, student);
   await expect(shown(page, t('progress:empty.title'))).toBeVisible();
-  await look(page, 'progress-empty');
+  await auditScreen(page, 'progress-empty');
 
   const first = { type: 'memorization', score: 75, grade: 'good', created_at: ago(20) };
   await saveSession(teacher, student.id, first, marksOf(93, 'forgetting', 'tajweed', 'tajweed'));
   await syncNow(page);
   await expect(dots).toHaveCount(1);
-  await look(page, 'progress-one');
+  await auditScreen(page, 'progress-one');
 
   const overTwoSurahs = {
     end_surah: 94,
@@ -54,7 +54,7 @@ test('acceptance 11: three sessions give three points, and bars that match the m
   }
   await expect(page.getByTestId('weakest-surah')).toContainText(t('progress:rate', { rate: 0.13 }));
   await expect(page.getByTestId('strongest-surah')).toContainText(t('progress:rate', { rate: 0.12 }));
-  await look(page, 'progress-three');
+  await auditScreen(page, 'progress-three');
 
   const { x, y } = await dots.first().boundingBox();
   await page.touchscreen.tap(x + 6, y + 6);
@@ -65,7 +65,7 @@ test('acceptance 11: three sessions give three points, and bars that match the m
   await expect(dots).toHaveCount(2);
 
   await page.getByTestId('strongest-surah').scrollIntoViewIfNeeded();
-  await look(page, 'progress-surahs');
+  await auditScreen(page, 'progress-surahs');
   await page.getByTestId('weakest-surah').tap();
   await expect(page.getByRole('tab', { name: t('sessionType.review'), selected: true })).toBeVisible();
   await expect(shown(page, t('words', { count: 27 }))).toBeVisible();
@@ -81,11 +81,11 @@ test('400 sessions are charted a page at a time, over their whole trend', async 
   });
   const lastPoint = page.getByTestId('score-point').last();
   await openProgress(page, t, teacher, students[0]);
-  await expect(shown(page, '391–400')).toBeVisible();
+  await expect(shown(page, '391–\u2060400')).toBeVisible();
   await expect(lastPoint).toHaveAccessibleName(new RegExp(` ${sessions[399].score}$`));
 
   await button(page, t('progress:earlier')).tap();
-  await expect(shown(page, '381–390')).toBeVisible();
+  await expect(shown(page, '381–\u2060390')).toBeVisible();
   await expect(lastPoint).toHaveAccessibleName(new RegExp(` ${sessions[389].score}$`));
-  await look(page, 'progress-long');
+  await auditScreen(page, 'progress-long');
 });

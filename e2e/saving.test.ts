@@ -1,7 +1,7 @@
 import { openAs } from './support/accounts';
 import { button, expect, field, test } from './support/app';
 import { expectScore, finish, finishAndSave, markWord, startAssessment } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import { addStudent, assessFromRoster, goBack, sessionRows, studentRow } from './support/students';
 
 const NAME = 'Sample Student A';
@@ -24,7 +24,7 @@ test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and
   await finish(page, t);
   await expectScore(page, t, 40, 'repeat', 'result-score');
   await expect(page.getByTestId('outcome')).toContainText(position('1:1'));
-  await look(page, 'result-repeat');
+  await auditScreen(page, 'result-repeat');
   await button(page, t('save')).tap();
   await expect(sessionRows(page)).toHaveCount(1);
   await expect(detail).toContainText(position('1:1'));
@@ -38,7 +38,7 @@ test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and
   await expectScore(page, t, 100, 'excellent');
   for (const word of ['2-15-1', '2-16-4', '2-17-0']) await markWord(page, t, word, 'forgetting');
   await markWord(page, t, '2-17-1', 'tajweed');
-  await look(page, 'assessment-earlier-mistakes');
+  await auditScreen(page, 'assessment-earlier-mistakes');
   await finish(page, t);
   await expectScore(page, t, 80, 'very_good', 'result-score');
   await expect(page.getByTestId('outcome')).toContainText(position('2:20'));
@@ -47,7 +47,7 @@ test('acceptance 06: a memorization ending at 2:20 moves the position at 80, and
   await feedback.fill('x'.repeat(2001));
   await expect(button(page, t('save'))).toBeDisabled();
   await feedback.fill('أحسنت');
-  await look(page, 'result');
+  await auditScreen(page, 'result');
   await button(page, t('save')).evaluate((save) => [save.click(), save.click()]);
   await expect(sessionRows(page)).toHaveCount(2);
   await expect(detail).toContainText(position('2:20'));

@@ -4,7 +4,7 @@ import { linkParent } from '../dev/sample-data';
 import { openAccount, syncNow } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
 import { answer, expectScore, finishAndSave, markWord, startAssessment } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import {
   assessFromRoster,
   goBack,
@@ -51,7 +51,7 @@ test('a parent reads the feedback and finds each marked word in the mushaf', asy
   await expect(shown(page, 'After Maghrib')).toBeVisible();
   await expect(button(page, t('sessions:feedback.edit'))).toHaveCount(0);
   await expect(button(page, t('sessions:remove.action'))).toHaveCount(0);
-  await look(page, 'session-parent');
+  await auditScreen(page, 'session-parent');
 
   const composer = field(page, t('comments:write'));
   await composer.fill('Half a thought');
@@ -60,7 +60,7 @@ test('a parent reads the feedback and finds each marked word in the mushaf', asy
   await expect(page.getByTestId('mark-67-31-1')).toBeInViewport();
   await expect(selected).toContainText(t('errorType.forgetting'));
   await expect(selected).toContainText(NOTE);
-  await look(page, 'session-mushaf');
+  await auditScreen(page, 'session-mushaf');
 
   await button(page, t('sessions:marks.previous')).tap();
   await expect(page.getByTestId('mark-67-2-2')).toBeInViewport();
@@ -102,13 +102,13 @@ test('a teacher edits the feedback, and deleting the session puts the position b
   await feedback.fill('ا'.repeat(2001));
   await expect(shown(page, t('tooLong', { length: 2001, limit: 2000 }))).toBeVisible();
   await feedback.fill(NOTE);
-  await look(page, 'edit-feedback');
+  await auditScreen(page, 'edit-feedback');
   await page.getByTestId('scrim').tap({ position: { x: 10, y: 10 } });
   await answer(page, t('unsaved.stay'));
   await button(page, t('save')).tap();
   await expect(feedback).toBeHidden();
   await expect(shown(page, NOTE)).toBeVisible();
-  await look(page, 'session-teacher');
+  await auditScreen(page, 'session-teacher');
   await expect.poll(serverFeedback).toContain(NOTE);
 
   const second = await anotherPhone();
@@ -120,7 +120,7 @@ test('a teacher edits the feedback, and deleting the session puts the position b
   await field(page, t('comments:write')).fill('Never sent');
   await button(page, t('sessions:remove.action')).tap();
   await expect(page.getByTestId('dialog')).toContainText(positionBefore);
-  await look(page, 'delete-session');
+  await auditScreen(page, 'delete-session');
   await answer(page, t('sessions:remove.action'));
   await expect.poll(serverFeedback).toHaveLength(2);
 

@@ -1,6 +1,6 @@
 import { button, expect, field, shown, test } from './support/app';
 import { chooseAyah, openTrial, pickSurah } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 
 const baqarah = () => (test.info().project.name === 'ar' ? 'البقرة' : 'Al-Baqarah');
 
@@ -8,7 +8,7 @@ test('acceptance 03: 2:300–2:5 gets inline errors, and Start stays disabled', 
   await openTrial(page, t);
   const start = button(page, t('assessment:setup.begin'));
   await expect(start).toBeEnabled();
-  await look(page, 'setup');
+  await auditScreen(page, 'setup');
 
   await chooseAyah(page, t, 'start', '2:300');
   await chooseAyah(page, t, 'end', '2:5');
@@ -18,7 +18,7 @@ test('acceptance 03: 2:300–2:5 gets inline errors, and Start stays disabled', 
     t('assessment:problem.startAfterEnd'),
   ]);
   await expect(start).toBeDisabled();
-  await look(page, 'setup-refused');
+  await auditScreen(page, 'setup-refused');
 
   // Typed digit by digit, the start passes through 3 and 30, and the chosen end is still 5 afterwards.
   await page.getByTestId('start-ayah').clear();
@@ -39,10 +39,10 @@ test('a passage is chosen by search, carried ends and one-tap ends', async ({ pa
 
   await page.getByTestId('start-surah').tap();
   await expect(page.getByTestId('surah-93')).toBeInViewport();
-  await look(page, 'surah-picker');
+  await auditScreen(page, 'surah-picker');
   await field(page, t('assessment:surahs.search')).fill('xxx');
   await expect(shown(page, t('assessment:surahs.none'))).toBeVisible();
-  await look(page, 'surah-picker-empty');
+  await auditScreen(page, 'surah-picker-empty');
   await pickSurah(page, t, 2, 'البقره');
   await expect(page.getByTestId('end-surah')).toContainText(baqarah());
 

@@ -4,7 +4,7 @@ import { linkParent } from '../dev/sample-data';
 import { openAccount, openAs, syncNow } from './support/accounts';
 import { button, expect, field, shown, test } from './support/app';
 import { answer, chooseAyah } from './support/assessment';
-import { look } from './support/look';
+import { auditScreen } from './support/audit';
 import {
   addStudent,
   goBack,
@@ -23,7 +23,7 @@ const serverStudents = async ({ client }) => (await client.from('students').sele
 test('acceptance 02: a new student appears at 1:1 with no score', async ({ page, t }) => {
   const teacher = await openAs(page, t, 'teacher');
   await expect(shown(page, t('students:empty.title'))).toBeVisible();
-  await look(page, 'roster-empty');
+  await auditScreen(page, 'roster-empty');
 
   await button(page.getByTestId('roster'), t('students:add')).tap();
   const name = field(page, t('students:profile.name'));
@@ -31,13 +31,13 @@ test('acceptance 02: a new student appears at 1:1 with no score', async ({ page,
   await name.fill('   ');
   await button(page, t('save')).tap();
   await expect(shown(page, t('students:profile.nameMissing'))).toBeVisible();
-  await look(page, 'add-student');
+  await auditScreen(page, 'add-student');
   await name.fill(' Sample Student A ');
   await button(page, t('save')).evaluate((save) => [save.click(), save.click()]);
 
   await expect(page.getByTestId('student-detail')).toContainText('Sample Student A');
   await expect(shown(page, t('students:history.empty'))).toBeVisible();
-  await look(page, 'history-empty');
+  await auditScreen(page, 'history-empty');
   await goBack(page, t);
   const row = studentRow(page, 'Sample Student A');
   await expect(row).toHaveCount(1);
@@ -78,11 +78,11 @@ test('a class is added offline in one sitting, and found by any usual spelling',
   await expect(page.getByTestId('heard-today')).toContainText('4');
   await name.fill('فاطمه');
   await expect(shown(page, t('students:nameTaken'))).toBeVisible();
-  await look(page, 'add-another-student');
+  await auditScreen(page, 'add-another-student');
   await name.clear();
   await button(page, t('done')).tap();
   await expect(studentRow(page)).toHaveCount(4);
-  await look(page, 'roster-long-names-offline');
+  await auditScreen(page, 'roster-long-names-offline');
 
   const search = field(page, t('students:search'));
   const matches = { 'سالم احمد': 'أَحْمَد', '%': HOSTILE, فاطمه: 'فاطمة', _: HOSTILE, عبدالرحمن: LONGEST };
@@ -94,7 +94,7 @@ test('a class is added offline in one sitting, and found by any usual spelling',
   await search.fill('.*');
   await expect(shown(page, t('students:noMatch.title'))).toBeVisible();
   await expect(search).toBeFocused();
-  await look(page, 'roster-no-match');
+  await auditScreen(page, 'roster-no-match');
   await button(page, t('clearSearch')).tap();
   await expect(studentRow(page)).toHaveCount(4);
 
@@ -124,7 +124,7 @@ test('a profile keeps what is typed, refuses what is wrong and sends only what c
   await openStudent(page, name);
   await openTab(page, t, 'profile');
   await expect(year).toHaveValue(String(students[0].birth_year));
-  await look(page, 'profile');
+  await auditScreen(page, 'profile');
 
   await notes.fill(HOSTILE);
   await year.fill('15');
@@ -141,7 +141,7 @@ test('a profile keeps what is typed, refuses what is wrong and sends only what c
   await button(page, t('save')).tap();
   await expect(page.getByRole('alert').filter({ hasText: '285' })).toBeVisible();
   await expect(page.getByRole('alert').filter({ hasText: '1900' })).toBeVisible();
-  await look(page, 'profile-errors');
+  await auditScreen(page, 'profile-errors');
 
   await year.fill('٢٠٠٥');
   await page.getByTestId('position-ayah').fill('٢٠');
@@ -183,24 +183,24 @@ test('a deleted student leaves the open screens of a second phone and of a paren
 
   await shown(home, name).tap();
   await expect(sessionRows(home)).toHaveCount(6);
-  await look(home, 'history-parent');
+  await auditScreen(home, 'history-parent');
   await openTab(home, t, 'profile');
   await expect(shown(home, students[0].halaqa)).toBeVisible();
   await expect(home.getByRole('textbox')).toHaveCount(0);
   await expect(home.getByRole('button')).toHaveAccessibleName(t('back'));
-  await look(home, 'profile-parent');
+  await auditScreen(home, 'profile-parent');
 
   await expect(studentRow(page, name)).toContainText(t('yesterday'));
-  await look(page, 'roster');
+  await auditScreen(page, 'roster');
   await openStudent(page, name);
   await expect(sessionRows(page)).toHaveCount(6);
-  await look(page, 'history');
+  await auditScreen(page, 'history');
   await button(page, t('students:more')).tap();
-  await look(page, 'student-menu');
+  await auditScreen(page, 'student-menu');
   await button(page, t('students:editProfile')).tap();
   await field(page, t('students:profile.halaqa')).fill('Never saved');
   await button(page, t('students:remove.action')).tap();
-  await look(page, 'delete-student');
+  await auditScreen(page, 'delete-student');
   await answer(page, t('students:remove.action'));
   await expect(studentRow(page)).toHaveCount(4);
   await expect(studentRow(page, name)).toHaveCount(0);
@@ -211,7 +211,7 @@ test('a deleted student leaves the open screens of a second phone and of a paren
     await expect(shown(phone, t('students:gone.title'))).toBeVisible();
     await expect(shown(phone, name)).toHaveCount(0);
   }
-  await look(home, 'student-gone');
+  await auditScreen(home, 'student-gone');
 });
 
 test('a class that has not arrived is not called empty, and can then be searched and scrolled @en', async ({
@@ -224,7 +224,7 @@ test('a class that has not arrived is not called empty, and can then be searched
   await page.route('**/rpc/pull_changes', (route) => serverAnswers.promise.then(() => route.continue()));
   await openAccount(page, t, teacher);
   await expect(page.getByRole('progressbar', { name: t('loading') })).toBeVisible();
-  await look(page, 'roster-loading');
+  await auditScreen(page, 'roster-loading');
   await expect(shown(page, t('students:empty.title'))).toHaveCount(0);
   serverAnswers.resolve();
   await expect(page.getByTestId('heard-today')).toHaveText('0 of 12');

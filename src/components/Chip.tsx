@@ -20,7 +20,7 @@ export function Chip({ label, selected, ...props }: Props) {
       aria-checked={selected}
       className={`min-h-touch justify-center ${props.disabled ? 'opacity-40' : ''}`}
     >
-      <View className={`rounded-full px-3.5 py-2 ${selected ? 'bg-brand' : 'bg-tint'}`}>
+      <View className={`rounded-full px-3 py-2 ${selected ? 'bg-brand' : 'bg-tint'}`}>
         <Text variant="small" medium color={selected ? 'white' : 'brand'}>
           {label}
         </Text>

@@ -14,7 +14,7 @@ interface Props {
 export function HeroCard({ label, title, aside, facts }: Props) {
   return (
     <View className="rounded-hero bg-brand" style={raised}>
-      <View className="gap-4 overflow-hidden rounded-hero px-7 py-6">
+      <View className="gap-4 overflow-hidden rounded-hero p-6">
         <View className="absolute -end-10 -top-10 h-40 w-40 rounded-full bg-white/5" />
         <View className="flex-row items-center gap-3">
           <View className="flex-1 gap-1">

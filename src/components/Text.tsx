@@ -13,6 +13,9 @@ interface Props extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 1.5;
+const MAX_LARGE_TEXT_SCALE = 1.1;
+
+const isLargeVariant = (variant: Variant) => textStyles[variant].size >= textStyles.hero.size;
 
 /** In ems, the lowest line that holds the dots under a final ي. Phones clip all text to its box. */
 const WHOLE_LINE = 1.72;
@@ -20,7 +23,7 @@ const WHOLE_LINE = 1.72;
 function typography(variant: Variant, arabic: boolean, medium: boolean, clips: boolean): TextStyle {
   const { size, font } = textStyles[variant];
   const isLabel = variant === 'label';
-  const isLarge = size >= textStyles.hero.size;
+  const isLarge = isLargeVariant(variant);
   const fontSize = arabic ? Math.max(size, textStyles.small.size) : size;
   const tallLine = isLarge ? 1.45 : 1.6;
   const tightLine = isLarge ? 1.2 : 1.4;
@@ -60,7 +63,7 @@ export function Text({
   const Host = props.role === 'alert' ? AlertText : NativeText;
   return (
     <Host
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLargeVariant(variant) ? MAX_LARGE_TEXT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[
         typography(variant, arabic, medium, !!props.numberOfLines || !!props.selectable),

@@ -12,6 +12,10 @@ import { leftToRight, useLanguage } from './language';
 
 const position = ({ surah, ayah }: AyahRef) => leftToRight(`${surah}:${ayah}`);
 
+/** Returns "1–11", or one number when `first` equals `last`. U+2060 prevents a line break after the dash. */
+export const formatInterval = (first: number, last: number) =>
+  first === last ? String(first) : leftToRight(`${first}–\u2060${last}`);
+
 function formatsIn(language: Language) {
   const locale = language === 'ar' ? ar : enGB;
   const surah = (number: number) => surahOf(number)[language === 'ar' ? 'nameAr' : 'nameEn'];
@@ -19,8 +23,7 @@ function formatsIn(language: Language) {
   function range({ start, end }: AyahRange): string {
     if (start.surah !== end.surah)
       return `${surah(start.surah)} ${start.ayah} – ${surah(end.surah)} ${end.ayah}`;
-    const ayahs = start.ayah === end.ayah ? start.ayah : leftToRight(`${start.ayah}–${end.ayah}`);
-    return `${surah(start.surah)} ${ayahs}`;
+    return `${surah(start.surah)} ${formatInterval(start.ayah, end.ayah)}`;
   }
 
   function day(time: number): string {

@@ -12,7 +12,6 @@ import { QuranText } from '@/features/mushaf/components/QuranText';
 import { useFormat } from '@/lib/i18n/format';
 import { colors, sizes } from '@/lib/theme/tokens';
 import { isWord, wordOrdinal } from '@/quran/ayahs';
-import { wordAt } from '@/quran/words';
 
 interface Props {
   marks: readonly Mark[];
@@ -23,11 +22,10 @@ interface Props {
 
 const MarkRow = memo(function MarkRow({ mark, onPress }: { mark: Mark; onPress: Props['onPress'] }) {
   const { t } = useTranslation('assessment');
-  const type = t(`errorType.${mark.type}`);
-  const ayahLabel = t('ayahOfSurah', { surah: useFormat().surah(mark.surah), ayah: mark.ayah });
+  const format = useFormat();
   return (
     <Touchable
-      aria-label={[type, ayahLabel, wordAt(mark).text, mark.note].filter(Boolean).join(' · ')}
+      namedByContent
       testID={`marked-${wordKey(mark)}`}
       onPress={() => onPress(mark)}
       className="mt-3 gap-2 rounded-card border border-hairline p-3"
@@ -35,9 +33,9 @@ const MarkRow = memo(function MarkRow({ mark, onPress }: { mark: Mark; onPress: 
       <View className="flex-row items-center gap-2.5">
         <ErrorTypeDisc type={mark.type} />
         <View className="flex-1">
-          <Text medium>{type}</Text>
+          <Text medium>{t(`errorType.${mark.type}`)}</Text>
           <Text variant="small" color="muted">
-            {ayahLabel}
+            {t('ayahOfSurah', { surah: format.surah(mark.surah), ayah: mark.ayah })}
           </Text>
         </View>
         <QuranText word={mark} />

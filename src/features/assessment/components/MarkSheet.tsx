@@ -8,6 +8,7 @@ import { Field } from '@/components/Field';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { LIMITS } from '@/domain/limits';
 import { ERROR_TYPES, type ErrorType } from '@/domain/marks';
 import { cleanText } from '@/domain/typedText';
@@ -27,6 +28,7 @@ interface Props {
 export function MarkSheet({ word, missedBefore, onHeight }: Props) {
   const { t } = useTranslation('assessment');
   const format = useFormat();
+  const isNarrow = useIsNarrowLayout();
   const mark = useDraft(({ marks }) => markOn(marks, word));
   const note = useDraft(({ typedNote }) => typedNote?.text) ?? mark?.note ?? '';
   const error = tooLongMessage(note, LIMITS.markNote);
@@ -86,11 +88,11 @@ export function MarkSheet({ word, missedBefore, onHeight }: Props) {
               testID={`type-${type}`}
               disabled={!!error}
               onPress={() => choose(type)}
-              className="min-h-[68px] grow basis-2/5 flex-row items-center gap-2 rounded-card border-2 pe-1 ps-2"
+              className={`grow basis-2/5 flex-row items-center gap-2 rounded-card border-2 ${isNarrow ? 'min-h-button px-1' : 'min-h-[68px] pe-1 ps-2'}`}
               style={{ backgroundColor: wash, borderColor: current ? ink : wash }}
             >
-              <ErrorTypeDisc type={type} onWash />
-              <Text medium className="flex-1">
+              {!isNarrow && <ErrorTypeDisc type={type} onWash />}
+              <Text medium align={isNarrow ? 'center' : 'start'} className="flex-1">
                 {name}
               </Text>
             </Touchable>

@@ -3,17 +3,15 @@ import { View } from 'react-native';
 import { IconDisc } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { countAyahs, countWords, isValidRange } from '@/domain/range';
-import { leftToRight } from '@/lib/i18n/language';
+import { formatInterval } from '@/lib/i18n/format';
 import { hizbOf, lastWordOrdinal, pageOf, pageOfWord } from '@/quran/ayahs';
 import type { AyahRange } from '@/quran/types';
-
-const span = (first: number, last: number) => (first === last ? first : leftToRight(`${first}–${last}`));
 
 function Counts({ range }: { range: AyahRange }) {
   const { t } = useTranslation('assessment');
   const [first, last] = [pageOf(range.start), pageOfWord(lastWordOrdinal(range.end))];
-  const pages = t(first === last ? 'setup.page' : 'setup.pages', { pages: span(first, last) });
-  const hizbs = t('setup.hizb', { hizbs: span(hizbOf(range.start), hizbOf(range.end)) });
+  const pages = t(first === last ? 'setup.page' : 'setup.pages', { pages: formatInterval(first, last) });
+  const hizbs = t('setup.hizb', { hizbs: formatInterval(hizbOf(range.start), hizbOf(range.end)) });
   return (
     <>
       <Text variant="strong">

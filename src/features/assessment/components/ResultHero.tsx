@@ -16,8 +16,8 @@ interface Props {
   fact: { label: string; value: string; testID?: string };
 }
 
-const SIZE = 100;
-const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 45, fill: 'none', stroke: colors.white, strokeWidth: 9 };
+const SIZE = 88;
+const RING = { cx: SIZE / 2, cy: SIZE / 2, r: 40, fill: 'none', stroke: colors.white, strokeWidth: 8 };
 const ROUND = 2 * Math.PI * RING.r;
 
 export function ResultHero({ range, score, fact }: Props) {
@@ -49,7 +49,7 @@ export function ResultHero({ range, score, fact }: Props) {
               />
             )}
           </Svg>
-          <Text variant="hero" color="white" maxFontSizeMultiplier={1.2}>
+          <Text variant="hero" color="white">
             {score}
           </Text>
         </View>

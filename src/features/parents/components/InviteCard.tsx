@@ -45,7 +45,7 @@ export function InviteCard({ link }: { link: Link }) {
         >
           {characters.map((character, place) => (
             <View key={place} className="h-16 max-w-16 flex-1 justify-center rounded-inner bg-white">
-              <Text variant="hero" medium color="brand" align="center" maxFontSizeMultiplier={1.1}>
+              <Text variant="hero" medium color="brand" align="center">
                 {character}
               </Text>
             </View>

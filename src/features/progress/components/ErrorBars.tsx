@@ -23,7 +23,7 @@ export function ErrorBars({ counts }: { counts: ErrorCounts }) {
           testID={`error-bar-${type}`}
           className="flex-row items-center gap-2"
         >
-          <Text variant="small" color="slate" className="w-24">
+          <Text variant="small" color="slate" maxFontSizeMultiplier={1.2} className="w-24">
             {t(`errorType.${type}`)}
           </Text>
           <View className="flex-1">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Polyline, Rect } from 'react-native-svg';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
-import { leftToRight } from '@/lib/i18n/language';
+import { formatInterval } from '@/lib/i18n/format';
 import { useLocalQuery } from '@/lib/localData';
 import { colors } from '@/lib/theme/tokens';
 import { readScoreTrend, type ScorePage } from '../services/scores';
@@ -68,7 +68,7 @@ export function ScoreTrend({ studentId, scores: { points, filter, page, earlier,
       <View className="flex-1 gap-1">
         <Drawing height={HEIGHT}>{draw}</Drawing>
         <Text variant="small" color="muted" align="center">
-          {t('showing', { shown: leftToRight(`${earlier + 1}–${last}`), total })}
+          {t('showing', { shown: formatInterval(earlier + 1, last), total })}
         </Text>
       </View>
       <IconButton

@@ -7,6 +7,7 @@ import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import type { SurahRecord } from '@/domain/statistics';
 import { useFormat } from '@/lib/i18n/format';
 import { useSettings } from '@/lib/settings';
@@ -29,15 +30,16 @@ export function SurahRanking({ kind, studentId, records }: Props) {
   const { t } = useTranslation('progress');
   const format = useFormat();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const startsReview = useSettings(({ account }) => account?.role === 'teacher') && kind === 'weakest';
 
-  function row({ surah, range, errorsPerAyah }: SurahRecord) {
+  function renderRow({ surah, range, errorsPerAyah }: SurahRecord) {
     const name = format.surah(surah);
     const rate = errorsPerAyah === 0 ? t('noErrors') : t('rate', { rate: rounded(errorsPerAyah) });
     const layout = 'flex-row items-center gap-3';
     const content = (
       <>
-        <IconDisc {...DISCS[kind]} size={40} />
+        {!isNarrow && <IconDisc {...DISCS[kind]} size={40} />}
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
           <Text variant="small" color="muted">
@@ -66,7 +68,7 @@ export function SurahRanking({ kind, studentId, records }: Props) {
 
   return (
     <Section label={t('allSessions')} title={t(`${kind}.title`)}>
-      {records.length > 0 ? records.map(row) : <Text color="muted">{t(`${kind}.none`)}</Text>}
+      {records.length > 0 ? records.map(renderRow) : <Text color="muted">{t(`${kind}.none`)}</Text>}
     </Section>
   );
 }

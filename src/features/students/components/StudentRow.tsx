@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -9,13 +9,11 @@ import { Pill } from '@/components/Pill';
 import { ScorePill } from '@/components/Score';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowLayout } from '@/components/useIsNarrowLayout';
 import { UnreadBadge } from '@/features/comments/components/UnreadBadge';
 import { useFormat } from '@/lib/i18n/format';
 import { colors } from '@/lib/theme/tokens';
 import { wasHeardOn, type RosterEntry } from '../services/roster';
-
-// On anything narrower the name needs the avatar's room.
-const WIDTH_FOR_AVATAR = 350;
 
 interface Props {
   student: RosterEntry;
@@ -26,10 +24,11 @@ export const StudentRow = memo(function StudentRow({ student, today }: Props) {
   const { t } = useTranslation('students');
   const format = useFormat();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const { id: studentId, name, position, lastHeardAt, lastScore: score, hasDraft, unread } = student;
   const heardToday = wasHeardOn(student, today);
   const lastHeard = lastHeardAt === null ? t('notHeardYet') : format.day(lastHeardAt);
+  const scorePill = score !== null && <ScorePill score={score} testID="last-score" />;
   return (
     <View testID="student-row" className="flex-row items-center rounded-card border border-hairline pe-4">
       <Touchable
@@ -37,7 +36,7 @@ export const StudentRow = memo(function StudentRow({ student, today }: Props) {
         onPress={() => navigation.navigate('StudentDetail', { studentId })}
         className="flex-1 flex-row items-center gap-3 py-3 pe-3 ps-4"
       >
-        {width / fontScale >= WIDTH_FOR_AVATAR && <Avatar name={name} />}
+        {!isNarrow && <Avatar name={name} />}
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
             {name}
@@ -52,11 +51,12 @@ export const StudentRow = memo(function StudentRow({ student, today }: Props) {
                 {lastHeard}
               </Text>
             </View>
+            {isNarrow && scorePill}
             {hasDraft && <Pill text={t('draft')} tone="warning" />}
             <UnreadBadge count={unread} />
           </View>
         </View>
-        {score !== null && <ScorePill score={score} testID="last-score" />}
+        {!isNarrow && scorePill}
       </Touchable>
       <IconButton
         icon="book-outline"

@@ -31,7 +31,7 @@ export const assessment = {
     surahs: {
       title: 'Surahs',
       choose: 'Choose a surah',
-      search: 'Search by name or number',
+      search: 'Surah name or number',
       none: 'No surah matches',
       noneHint: 'Try part of its name, or its number from 1 to 114.',
       inPassage: 'In this passage',

@@ -38,8 +38,8 @@ export const common = {
     words_one: '{{count}} word',
     words_other: '{{count}} words',
     mistakes_zero: 'No mistakes',
-    mistakes_one: '{{count}} mistake',
-    mistakes_other: '{{count}} mistakes',
+    mistakes_one: '{{count}}\u00A0mistake',
+    mistakes_other: '{{count}}\u00A0mistakes',
   },
   ar: {
     appName: 'مِداد',
@@ -85,8 +85,8 @@ export const common = {
     mistakes_zero: 'بلا أخطاء',
     mistakes_one: 'خطأ واحد',
     mistakes_two: 'خطآن',
-    mistakes_few: '{{count}} أخطاء',
-    mistakes_many: '{{count}} خطأً',
-    mistakes_other: '{{count}} خطأ',
+    mistakes_few: '{{count}}\u00A0أخطاء',
+    mistakes_many: '{{count}}\u00A0خطأً',
+    mistakes_other: '{{count}}\u00A0خطأ',
   },
 } as const;
