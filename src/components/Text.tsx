@@ -20,7 +20,7 @@ const isLargeVariant = (variant: Variant) => textStyles[variant].size >= textSty
 /** In ems, the lowest line that holds the dots under a final ي. Phones clip all text to its box. */
 const WHOLE_LINE = 1.72;
 
-function typography(variant: Variant, arabic: boolean, medium: boolean, clips: boolean): TextStyle {
+function getTextStyle(variant: Variant, arabic: boolean, medium: boolean, clips: boolean): TextStyle {
   const { size, font } = textStyles[variant];
   const isLabel = variant === 'label';
   const isLarge = isLargeVariant(variant);
@@ -66,7 +66,7 @@ export function Text({
       maxFontSizeMultiplier={isLargeVariant(variant) ? MAX_LARGE_TEXT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[
-        typography(variant, arabic, medium, !!props.numberOfLines || !!props.selectable),
+        getTextStyle(variant, arabic, medium, !!props.numberOfLines || !!props.selectable),
         { color: colors[color], textAlign: align },
         style,
       ]}

@@ -19,7 +19,7 @@ const EVERY_WRITE = {
 };
 
 /** Fills a store with something for each write to change, and gives each write's arguments. */
-async function prepare(store) {
+async function prepareWriteArguments(store) {
   await keepProfile(store, { id: 'me', role: 'teacher', displayName: 'Sample Teacher', language: 'en' });
   const student = { id: await writes.addStudent(store, 'Sample Student A'), name: 'Sample Student A' };
   const session = assessmentOf(student.id);
@@ -60,7 +60,7 @@ test.each(Object.keys(EVERY_WRITE))(
   '%s changes nothing wherever the disk fills up, and works once there is room',
   async (name) => {
     const store = await openLocalStore(`${name}.db`);
-    const args = (await prepare(store))[name];
+    const args = (await prepareWriteArguments(store))[name];
     const before = await everyRow(store);
 
     let room = 0;

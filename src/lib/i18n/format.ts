@@ -16,11 +16,11 @@ const position = ({ surah, ayah }: AyahRef) => leftToRight(`${surah}:${ayah}`);
 export const formatInterval = (first: number, last: number) =>
   first === last ? String(first) : leftToRight(`${first}–\u2060${last}`);
 
-function formatsIn(language: Language) {
+function createFormatters(language: Language) {
   const locale = language === 'ar' ? ar : enGB;
   const surah = (number: number) => surahOf(number)[language === 'ar' ? 'nameAr' : 'nameEn'];
 
-  function range({ start, end }: AyahRange): string {
+  function formatRange({ start, end }: AyahRange): string {
     if (start.surah !== end.surah)
       return `${surah(start.surah)} ${start.ayah} – ${surah(end.surah)} ${end.ayah}`;
     return `${surah(start.surah)} ${formatInterval(start.ayah, end.ayah)}`;
@@ -35,7 +35,7 @@ function formatsIn(language: Language) {
 
   return {
     surah,
-    range,
+    range: formatRange,
     position,
     place: (ref: AyahRef) => `${surah(ref.surah)} · ${position(ref)}`,
     spokenScore: (score: number) => t('scoreAndGrade', { score, grade: t(`grade.${gradeOf(score)}`) }),
@@ -45,7 +45,7 @@ function formatsIn(language: Language) {
   };
 }
 
-const FORMATS = { ar: formatsIn('ar'), en: formatsIn('en') };
+const FORMATS = { ar: createFormatters('ar'), en: createFormatters('en') };
 
 /** Surahs, passages, scores and dates, as the interface writes them. */
 export const useFormat = () => FORMATS[useLanguage()];
