@@ -138,6 +138,23 @@ test('the word stays above its sheet, and a typed note is not lost', async ({ pa
   await expect(note).toHaveValue('second');
 });
 
+test('a marked word stays above its edit sheet on the smallest screen @en', async ({ page, t }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTrial(page, t);
+  await startAssessment(page, t);
+  await markWord(page, t, '93-3-1', 'tajweed');
+
+  await page.getByTestId('word-93-3-1').tap();
+  await expect(button(page, t('assessment:mark.remove'))).toBeInViewport({ ratio: 1 });
+
+  await expect(async () => {
+    const wordBox = await page.getByTestId('selected-word').boundingBox();
+    const sheetBox = await page.getByTestId('sheet-handle').boundingBox();
+    expect(wordBox.y + wordBox.height).toBeLessThanOrEqual(sheetBox.y);
+  }).toPass({ timeout: 10_000 });
+  await expect(page.getByTestId('selected-word')).toBeInViewport({ ratio: 1 });
+});
+
 test('"End here" shrinks the passage, and says which marks it drops', async ({ page, t }) => {
   await openTrial(page, t);
   await startAssessment(page, t);

@@ -25,7 +25,7 @@ const TALL = [`${100 * TALL_SHARE}%`];
 const QUICK = { duration: 160 };
 
 const Handle = () => (
-  <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+  <View testID="sheet-handle" className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
     <View className="h-1 w-10 rounded-full bg-outline/50" />
   </View>
 );
