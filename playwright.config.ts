@@ -14,7 +14,11 @@ export default defineConfig({
     ...PHONE,
     baseURL: process.env.APP_URL,
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH,
+      // Chromium otherwise preloads its address bar popups, at over a second of CPU time per browser context.
+      args: ['--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup'],
+    },
   },
   projects: [
     { name: 'ar', use: { locale: 'ar-LY' }, grepInvert: /@en\b/ },
